@@ -1,0 +1,5 @@
+from quebao.resources import Resources
+
+
+def seed_content(resources: Resources) -> None:
+    pass

@@ -1,0 +1,3 @@
+from quebao.cli import app
+
+app(prog_name="python -m quebao")

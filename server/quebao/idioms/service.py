@@ -1,0 +1,89 @@
+from collections.abc import Collection
+
+from sqlalchemy import select
+from sqlmodel import Session, col, func
+
+from quebao.errors import NotFoundError
+from quebao.idioms.ids import build_idiom_id
+from quebao.idioms.models import DictionaryName, Idiom
+from quebao.idioms.schemas import ContentSource, IdiomCatalog, IdiomDetail, IdiomSummary
+from quebao.languages import TRANSLATION_LANGUAGES, Language, select_languages
+
+MAX_EXAMPLE_COUNT = 3
+DICTIONARY_TITLES = {
+    DictionaryName.IDIOMS: "教育部《成語典》",
+    DictionaryName.CONCISED: "教育部《國語辭典簡編本》",
+    DictionaryName.QUEBAO: "鵲報自編釋義，讀音依教育部《成語典》",
+}
+SUMMARY_COLUMNS = [getattr(Idiom, field_name) for field_name in IdiomSummary.model_fields]
+
+
+def list_idiom_summaries(
+    session: Session, *, language: Language, idiom_ids: Collection[str] | None = None
+) -> list[IdiomSummary]:
+    """Return the confirmed idioms, all or those of `idiom_ids`, with meanings in `language`."""
+    statement = select(*SUMMARY_COLUMNS).filter_by(is_idiom=True).order_by(Idiom.id)
+    if idiom_ids is not None:
+        statement = statement.where(col(Idiom.id).in_(idiom_ids))
+    return [
+        IdiomSummary.model_validate(
+            {**row, "meaning_by_lang": select_languages(row["meaning_by_lang"], language)}
+        )
+        for row in session.connection().execute(statement).mappings()
+    ]
+
+
+def get_catalog(session: Session, *, language: Language) -> IdiomCatalog:
+    versions = select(col(Idiom.dictionary), func.max(Idiom.dictionary_version))
+    rows = session.connection().execute(versions.group_by(Idiom.dictionary))
+    return IdiomCatalog(
+        idioms=list_idiom_summaries(session, language=language),
+        dictionary_versions={dictionary.value: version for dictionary, version in rows},
+    )
+
+
+def get_idiom_detail(session: Session, *, idiom_id: str) -> IdiomDetail:
+    idiom = session.get(Idiom, build_idiom_id(idiom_id))
+    if idiom is None or not idiom.is_idiom:
+        raise NotFoundError(f"idiom {idiom_id!r} does not exist")
+    return IdiomDetail.model_validate(
+        {
+            **idiom.model_dump(),
+            "dict_ref": f"{DICTIONARY_TITLES[idiom.dictionary]} {idiom.dictionary_version}",
+            "polarity_source": _get_polarity_source(idiom),
+            "examples": _get_example_sentences(idiom),
+            "examples_by_lang": _get_example_translations(idiom),
+            "example_source": _get_example_source(idiom),
+        }
+    )
+
+
+def _get_polarity_source(idiom: Idiom) -> ContentSource | None:
+    if idiom.polarity is None:
+        return None
+    if "polarity" in idiom.corrected_fields:
+        return ContentSource.MODERATOR
+    is_stated = idiom.polarity == idiom.stated_polarity
+    return ContentSource.DICTIONARY if is_stated else ContentSource.MODEL
+
+
+def _get_example_source(idiom: Idiom) -> ContentSource:
+    if not idiom.examples:
+        return ContentSource.DICTIONARY
+    return ContentSource.MODERATOR if "examples" in idiom.corrected_fields else ContentSource.MODEL
+
+
+def _get_example_sentences(idiom: Idiom) -> list[str]:
+    if idiom.examples:
+        return [example[Language.ZH_HANT] for example in idiom.examples]
+    # Sorting by position takes the first example of every sense before any second one.
+    positioned = [item for sense in idiom.senses for item in enumerate(sense["examples"])]
+    positioned.sort(key=lambda item: item[0])
+    return [sentence for _, sentence in positioned[:MAX_EXAMPLE_COUNT]]
+
+
+def _get_example_translations(idiom: Idiom) -> dict[str, list[str]]:
+    return {
+        language.value: [example[language] for example in idiom.examples]
+        for language in TRANSLATION_LANGUAGES
+    }

@@ -1,0 +1,10 @@
+"""The Celery entry point: `celery -A quebao.worker worker` and `celery -A quebao.worker beat`."""
+
+from quebao.admin import tasks as admin_tasks
+from quebao.pipeline import tasks as pipeline_tasks
+from quebao.resources import create_celery
+from quebao.settings import load_settings
+
+app = create_celery(load_settings())
+app.set_default()
+app.conf.beat_schedule = pipeline_tasks.BEAT_SCHEDULE | admin_tasks.BEAT_SCHEDULE

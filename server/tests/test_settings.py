@@ -1,0 +1,36 @@
+import pytest
+
+from dev.environment import DevEnvironmentError, build_dev_settings, prepare_storage
+from quebao.settings import Settings, SettingsError, load_settings, reject_placeholder_secret
+
+
+def test_missing_setting_is_named(monkeypatch):
+    monkeypatch.setitem(Settings.model_config, "env_file", None)
+    monkeypatch.delenv("DATABASE_URL", raising=False)
+
+    with pytest.raises(SettingsError, match="DATABASE_URL: Field required"):
+        load_settings()
+
+
+def test_production_refuses_the_placeholder_secret():
+    with pytest.raises(SettingsError, match="SESSION_SECRET"):
+        reject_placeholder_secret(build_dev_settings("quebao_dev"))
+
+
+def test_dev_settings_replace_the_database_of_database_url(monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", "mysql+pymysql://app@127.0.0.1/production")
+
+    assert build_dev_settings("quebao_dev").database_url.endswith("/quebao_dev")
+
+
+def test_dev_settings_refuse_other_database_names():
+    with pytest.raises(DevEnvironmentError, match="'production'"):
+        build_dev_settings("production")
+
+
+def test_refused_login_names_the_variable_and_the_fix(settings):
+    address = settings.database_url.partition("@")[2]
+    refused = settings.model_copy(update={"database_url": f"mysql://nobody:wrong@{address}"})
+
+    with pytest.raises(DevEnvironmentError, match=r"as nobody.*DATABASE_URL.*CREATE USER"):
+        prepare_storage(refused)
