@@ -1,7 +1,5 @@
 """The checks that a card passes before it is published, whether a model or a person wrote it."""
 
-import re
-import unicodedata
 from collections.abc import Iterator, Sequence
 
 from pydantic import BaseModel
@@ -9,6 +7,8 @@ from sqlmodel import Session
 
 from quebao.idioms.models import Idiom, Polarity
 from quebao.languages import Language, TextByLanguage
+from quebao.pipeline.name_checks import find_person_references
+from quebao.pipeline.script_checks import check_script
 
 MAX_REWRITE_LENGTHS = {Language.ZH_HANT: 60, Language.EN: 200, Language.KO: 110, Language.JA: 90}
 MAX_TEXT_LENGTHS = {
@@ -16,12 +16,6 @@ MAX_TEXT_LENGTHS = {
     "summary_by_lang": {Language.ZH_HANT: 90, Language.EN: 280, Language.KO: 160, Language.JA: 130},
     "positive_text_by_lang": MAX_REWRITE_LENGTHS,
     "negative_text_by_lang": MAX_REWRITE_LENGTHS,
-}
-SCRIPT_PATTERNS = {
-    Language.ZH_HANT: re.compile(r"[\u4e00-\u9fff]"),
-    Language.EN: re.compile(r"[A-Za-z]"),
-    Language.KO: re.compile(r"[\uac00-\ud7a3]"),
-    Language.JA: re.compile(r"[\u3041-\u30fa]"),
 }
 
 
@@ -47,14 +41,7 @@ def validate_draft(
     return [
         *_check_side(session, draft, Polarity.POSITIVE),
         *_check_side(session, draft, Polarity.NEGATIVE),
-        *(
-            DraftProblem(field_name=field_name, language=language, message=message)
-            for field_name, max_lengths in MAX_TEXT_LENGTHS.items()
-            for language, max_length in max_lengths.items()
-            for message in _check_text(
-                getattr(draft, field_name).get(language, ""), language, max_length, name_forms
-            )
-        ),
+        *_check_texts(draft, name_forms),
     ]
 
 
@@ -71,17 +58,15 @@ def _check_side(session: Session, draft: StoryDraft, side: Polarity) -> Iterator
         yield DraftProblem(field_name=text_field, language=Language.ZH_HANT, message=message)
 
 
-def _check_text(
-    text: str, language: Language, max_length: int, name_forms: Sequence[str]
-) -> Iterator[str]:
-    if not SCRIPT_PATTERNS[language].search(text):
-        yield f"the text is not written in {language}"
-    if len(text) > max_length:
-        yield f"the text has {len(text)} characters; the limit is {max_length}"
-    for name_form in name_forms:
-        if _normalize_text(name_form) in _normalize_text(text):
-            yield f"the text names a person: {name_form}"
-
-
-def _normalize_text(text: str) -> str:
-    return unicodedata.normalize("NFKC", text).casefold()
+def _check_texts(draft: StoryDraft, name_forms: Sequence[str]) -> Iterator[DraftProblem]:
+    headwords = (draft.positive_idiom_id, draft.negative_idiom_id)
+    for field_name, max_lengths in MAX_TEXT_LENGTHS.items():
+        for language, max_length in max_lengths.items():
+            text = getattr(draft, field_name).get(language, "")
+            messages = list(check_script(text, language, headwords=headwords))
+            if len(text) > max_length:
+                messages.append(f"the text has {len(text)} characters; the limit is {max_length}")
+            for reference in find_person_references(text, name_forms):
+                messages.append(f"the text names a person: {reference}")
+            for message in messages:
+                yield DraftProblem(field_name=field_name, language=language, message=message)
