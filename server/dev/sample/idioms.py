@@ -6,8 +6,6 @@ from dev.sample.content import SampleEntry, SampleMainEntry
 from quebao.idioms.derivation import Enrichment, apply_enrichment
 from quebao.idioms.models import DictionaryName, Idiom, Sense
 
-SAMPLE_DICTIONARY_VERSION = "sample"
-
 
 def seed_idioms(session: Session, *, main_entries: list[SampleMainEntry]) -> None:
     """Add the missing entries and enrichment. Whatever is already stored stays unchanged."""
@@ -29,7 +27,7 @@ def _build_idiom(entry: SampleEntry, main_entry: SampleMainEntry) -> Idiom:
         senses=[Sense(meaning=main_entry.meaning, usage=main_entry.usage, examples=[])],
         meaning=main_entry.meaning,
         dictionary=DictionaryName.QUEBAO,
-        dictionary_version=SAMPLE_DICTIONARY_VERSION,
+        dictionary_version="",
     )
 
 
