@@ -1,0 +1,24 @@
+from http import HTTPStatus
+from types import MappingProxyType
+
+from quebao.errors import DomainError
+
+
+class InvalidSessionError(DomainError):
+    status = HTTPStatus.UNAUTHORIZED
+    code = "unauthorized"
+    headers = MappingProxyType({"WWW-Authenticate": "Bearer"})
+
+
+class InvalidIdTokenError(DomainError):
+    status = HTTPStatus.UNAUTHORIZED
+    code = "invalid_id_token"
+
+
+class ProviderNotConfiguredError(DomainError):
+    code = "provider_not_configured"
+
+
+class ProviderUnavailableError(DomainError):
+    status = HTTPStatus.SERVICE_UNAVAILABLE
+    code = "provider_unavailable"
