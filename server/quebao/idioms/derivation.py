@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from sqlmodel import Session, select
 
 from quebao.clock import get_epoch_ms
+from quebao.idioms.clues import excerpt_clue
 from quebao.idioms.models import Idiom, Polarity
 from quebao.languages import TextByLanguage
 
@@ -20,26 +21,30 @@ class Enrichment:
 
 def set_uncorrected_fields(idiom: Idiom, **values: object) -> None:
     for field_name, value in values.items():
-        if field_name not in idiom.corrected_fields:
+        if getattr(idiom, field_name) != value and field_name not in idiom.corrected_fields:
             setattr(idiom, field_name, value)
 
 
 def derive_meaning(idiom: Idiom) -> str:
     """Return the sense in modern use, or all senses until enrichment has picked one."""
-    meanings = [sense["meaning"] for sense in idiom.senses]
+    meanings = [excerpt_clue(sense["meaning"], headword=idiom.text) for sense in idiom.senses]
     if idiom.sense_index is not None and idiom.sense_index < len(meanings):
         return meanings[idiom.sense_index]
-    return "".join(meanings)
+    # A few of the ministry's senses lack the full stop that separates them from the next one.
+    sentences = [text + "。" if text[-1:].isalpha() else text for text in meanings[:-1]]
+    return "".join(sentences + meanings[-1:])
 
 
 def inherit_from_main_entry(variant: Idiom, main_entry: Idiom) -> None:
+    """Copy what `main_entry` has. An idiom enriched before it became a variant keeps the rest."""
     set_uncorrected_fields(
         variant,
         meaning=main_entry.meaning,
-        meaning_by_lang=main_entry.meaning_by_lang,
-        polarity=main_entry.polarity,
-        describes_events=main_entry.describes_events,
+        meaning_by_lang=main_entry.meaning_by_lang or variant.meaning_by_lang,
+        polarity=main_entry.polarity or variant.polarity,
     )
+    if main_entry.describes_events is not None:
+        set_uncorrected_fields(variant, describes_events=main_entry.describes_events)
 
 
 def update_variants(session: Session, *, main_entry: Idiom) -> list[Idiom]:
@@ -64,5 +69,5 @@ def apply_enrichment(session: Session, *, idiom: Idiom, enrichment: Enrichment) 
         sense_index=enrichment.sense_index,
         meaning_by_lang=enrichment.meaning_by_lang,
     )
-    idiom.meaning = derive_meaning(idiom)
+    set_uncorrected_fields(idiom, meaning=derive_meaning(idiom))
     update_variants(session, main_entry=idiom)

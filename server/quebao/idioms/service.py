@@ -18,6 +18,10 @@ DICTIONARY_TITLES = {
 SUMMARY_COLUMNS = [getattr(Idiom, field_name) for field_name in IdiomSummary.model_fields]
 
 
+def build_dict_ref(dictionary: DictionaryName, version: str) -> str:
+    return f"{DICTIONARY_TITLES[dictionary]} {version}".strip()
+
+
 def list_idiom_summaries(
     session: Session, *, language: Language, idiom_ids: Collection[str] | None = None
 ) -> list[IdiomSummary]:
@@ -49,8 +53,8 @@ def get_idiom_detail(session: Session, *, idiom_id: str) -> IdiomDetail:
     return IdiomDetail.model_validate(
         {
             **idiom.model_dump(),
-            "dict_ref": f"{DICTIONARY_TITLES[idiom.dictionary]} {idiom.dictionary_version}",
-            "polarity_source": _get_polarity_source(idiom),
+            "dict_ref": build_dict_ref(idiom.dictionary, idiom.dictionary_version),
+            "polarity_source": _get_polarity_source(session, idiom),
             "examples": _get_example_sentences(idiom),
             "examples_by_lang": _get_example_translations(idiom),
             "example_source": _get_example_source(idiom),
@@ -58,10 +62,11 @@ def get_idiom_detail(session: Session, *, idiom_id: str) -> IdiomDetail:
     )
 
 
-def _get_polarity_source(idiom: Idiom) -> ContentSource | None:
+def _get_polarity_source(session: Session, idiom: Idiom) -> ContentSource | None:
     if idiom.polarity is None:
         return None
-    if "polarity" in idiom.corrected_fields:
+    main_entry = session.get(Idiom, idiom.main_entry_id) if idiom.main_entry_id else None
+    if any("polarity" in entry.corrected_fields for entry in (idiom, main_entry) if entry):
         return ContentSource.MODERATOR
     is_stated = idiom.polarity == idiom.stated_polarity
     return ContentSource.DICTIONARY if is_stated else ContentSource.MODEL
@@ -77,8 +82,9 @@ def _get_example_sentences(idiom: Idiom) -> list[str]:
     if idiom.examples:
         return [example[Language.ZH_HANT] for example in idiom.examples]
     # Sorting by position takes the first example of every sense before any second one.
+    # A few of the ministry's examples omit or misspell the headword, and come last.
     positioned = [item for sense in idiom.senses for item in enumerate(sense["examples"])]
-    positioned.sort(key=lambda item: item[0])
+    positioned.sort(key=lambda item: (idiom.text not in item[1], item[0]))
     return [sentence for _, sentence in positioned[:MAX_EXAMPLE_COUNT]]
 
 
