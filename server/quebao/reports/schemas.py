@@ -30,3 +30,7 @@ class ReportRequest(ApiModel):
         if self.story_id is None and self.idiom_id is None:
             raise ValueError("storyId or idiomId is required")
         return self
+
+
+class ReportReceipt(ApiModel):
+    id: UUID
