@@ -22,6 +22,9 @@ button { padding: 0; border: 0; background: none; cursor: pointer; }
 
 :focus-visible { outline: 3px solid var(--focus-ring, var(--link)); outline-offset: 2px; }
 
+/* Learners’ text has no known language, so the system cannot choose a font by it. */
+[lang=''] { --font-body: 'Nunito Sans', system-ui, 'PingFang TC', 'Noto Sans CJK TC', sans-serif; font-family: var(--font-body); }
+
 :lang(ko) { word-break: keep-all; }
 
 .icon { flex: none; width: 20px; height: 20px; fill: none; stroke: currentcolor; stroke-width: 2.2; stroke-linecap: round; stroke-linejoin: round; }

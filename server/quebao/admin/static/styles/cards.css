@@ -1,7 +1,9 @@
 /* One reported story or idiom: its reports and its preview on a shared ground. */
-.review { display: grid; gap: 8px; margin: 0 -8px 8px; padding: 8px; border-radius: calc(var(--radius-card) + 8px); background: var(--surface-group); }
+.review { display: flex; flex-direction: column; gap: 8px; margin: 0 -8px 8px; padding: 8px; border-radius: calc(var(--radius-card) + 8px); background: var(--surface-group); }
 
-.review-summary { display: grid; gap: 12px 24px; }
+.review > .actions { position: sticky; bottom: calc(var(--tab-bar-height) + 8px); padding: 8px; border-radius: var(--radius-card); outline: 8px solid var(--surface-group); background: var(--surface); }
+
+.story-summary { display: grid; gap: 12px 24px; }
 
 .comments { display: flex; flex-wrap: wrap; align-items: start; gap: 8px; }
 
@@ -14,7 +16,7 @@
 
 .face-negative {
   --surface: var(--negative-surface); --background: var(--negative-inset); --positive-surface: var(--negative-inset); --primary-surface: var(--negative-inset);
-  --positive-text: var(--highlight); --text-muted: var(--negative-text-muted); --link: var(--on-primary); --mascot-backdrop: transparent;
+  --positive-text: var(--highlight); --text-muted: var(--negative-text-muted); --link: var(--on-primary);
   color: var(--on-primary);
 }
 
@@ -69,9 +71,11 @@
 .idiom-chip-positive { background: var(--positive-surface); }
 
 @media (width >= 56rem) {
-  .review-summary { grid-template-columns: minmax(16rem, 1fr) auto; align-items: center; }
+  .story-summary { grid-template-columns: minmax(16rem, 1fr) auto; align-items: center; }
 
-  .review-summary .actions { grid-area: 1 / 2; }
+  .review { position: relative; }
 
-  .review-details { grid-column: 1 / -1; }
+  .review > .actions { position: absolute; inset: 16px 16px auto auto; outline: 0; }
+
+  .review-summary > :first-child { padding-right: 23rem; }
 }

@@ -64,6 +64,8 @@ main.container { padding-block: 16px calc(32px + var(--tab-bar-height)); }
 @media (width >= 70rem) {
   .top-bar { display: flex; align-items: center; gap: 24px; padding-top: 16px; }
 
+  .title-bar { min-height: 104px; }
+
   .navigation { flex: 1; gap: 2px; }
 
   .navigation-item { gap: 6px; min-height: var(--touch-target); padding-inline: 11px; border-radius: var(--radius-chip); color: var(--on-primary-muted); }

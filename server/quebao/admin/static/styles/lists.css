@@ -11,7 +11,7 @@
 
 .chips a[aria-current] { background: var(--link); color: var(--on-link); }
 
-.segments { display: flex; flex: 1 1 21rem; border-radius: 22px; background: var(--surface); }
+.segments { display: flex; flex: 1 1 23rem; border-radius: 22px; background: var(--surface); }
 
 .segments a { flex: 1; padding-inline: 6px; border-radius: inherit; }
 
@@ -23,7 +23,7 @@
 
 .header .segments a[aria-current] { background: var(--on-primary); color: var(--primary-dark); }
 
-.search { display: flex; flex: 1 1 21rem; border-radius: var(--radius-button); background: var(--primary-dark); }
+.search { display: flex; flex: 1 1 23rem; border-radius: var(--radius-button); background: var(--primary-dark); }
 
 .search button { display: grid; flex: none; place-items: center; width: 48px; border-radius: inherit; }
 
