@@ -1,0 +1,1 @@
+export { NegativeInfoSheet as default } from '@/features/news/NegativeInfoSheet';

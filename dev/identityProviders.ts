@@ -1,0 +1,3 @@
+import type { IdentityProvider } from '@/services/identityProvider';
+
+export const devIdentityProviders: IdentityProvider[] = [];

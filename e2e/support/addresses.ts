@@ -1,0 +1,6 @@
+// Not the ports of `npm run dev`, so that both can run at once.
+export const API_PORT = Number(process.env.E2E_API_PORT ?? 8100);
+export const APP_PORT = Number(process.env.E2E_APP_PORT ?? 8181);
+
+export const API_URL = `http://localhost:${API_PORT}`;
+export const APP_URL = `http://localhost:${APP_PORT}`;

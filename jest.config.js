@@ -1,0 +1,39 @@
+const ES_MODULE_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  'lucide-react-native',
+  '@shopify/flash-list',
+  'three',
+];
+
+const sharedOptions = {
+  roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+function buildPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: ['<rootDir>/test/core/'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    { ...sharedOptions, displayName: 'core', testMatch: ['<rootDir>/test/core/**/*.test.ts'] },
+    buildPlatformProject('ios'),
+    buildPlatformProject('android'),
+  ],
+};

@@ -1,0 +1,17 @@
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+/** Returns the phone's calendar date at `time` as YYYY-MM-DD. */
+export function formatIsoDate(time: Date | number): string {
+  return formatISO(time, { representation: 'date' });
+}
+
+export function shiftIsoDate(isoDate: string, dayCount: number): string {
+  return formatIsoDate(addDays(parseISO(isoDate), dayCount));
+}
+
+/** Stamps an edit later than the version it replaces, even when the clock is behind. */
+export function getNextStamp(previous: { updatedAt: number } | undefined, now: number): number {
+  return Math.max(now, (previous?.updatedAt ?? 0) + 1);
+}

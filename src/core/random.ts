@@ -1,0 +1,33 @@
+/** Returns a number in [0, 1), like `Math.random`. */
+export type Random = () => number;
+
+const UINT32_RANGE = 2 ** 32;
+
+export function createSeed(): number {
+  return pickIndex(UINT32_RANGE, Math.random);
+}
+
+/** A Weyl sequence passed through the MurmurHash3 finalizer, so adjacent seeds are unrelated. */
+export function createRandom(seed: number): Random {
+  let state = seed;
+  return () => {
+    state = (state + 0x9e3779b9) | 0;
+    let bits = Math.imul(state ^ (state >>> 16), 0x85ebca6b);
+    bits = Math.imul(bits ^ (bits >>> 13), 0xc2b2ae35);
+    return ((bits ^ (bits >>> 16)) >>> 0) / UINT32_RANGE;
+  };
+}
+
+export function pickIndex(length: number, random: Random): number {
+  return Math.floor(random() * length);
+}
+
+export function shuffleItems<Item>(items: readonly Item[], random: Random): Item[] {
+  const shuffled: Item[] = [];
+  items.forEach((item, index) => {
+    const targetIndex = pickIndex(index + 1, random);
+    shuffled.push(shuffled[targetIndex] ?? item);
+    shuffled[targetIndex] = item;
+  });
+  return shuffled;
+}

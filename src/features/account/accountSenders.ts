@@ -1,0 +1,3 @@
+import type { WriteSender } from '@/storage/writeQueueRunner';
+
+export const accountSenders: WriteSender[] = [];

@@ -1,0 +1,3 @@
+export function useSyncStatusLabel(): string {
+  return '';
+}

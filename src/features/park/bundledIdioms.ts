@@ -1,0 +1,3 @@
+import type { IdiomDetail } from '@/api/generated/types.gen';
+
+export const BUNDLED_IDIOMS: ReadonlyMap<string, IdiomDetail> = new Map();

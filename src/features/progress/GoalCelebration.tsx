@@ -1,0 +1,3 @@
+export function GoalCelebration(): null {
+  return null;
+}

@@ -1,0 +1,57 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { queryClient } from '@/api/queryClient';
+import { GoalCelebration } from '@/features/progress/GoalCelebration';
+import { usePalette } from '@/ui/theme';
+import { ThemeProvider } from '@/ui/ThemeProvider';
+import { ToastHost } from '@/ui/ToastHost';
+import { durationMs } from '@/ui/tokens';
+
+import { BackgroundTasks } from './BackgroundTasks';
+import { useStartup } from './useStartup';
+
+const SHEET_OPTIONS = {
+  // A contained modal stays inside the root view on iOS, so toasts are drawn above it.
+  presentation: 'containedTransparentModal',
+  animation: 'fade',
+  animationDuration: durationMs.normal,
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+export function RootLayout(): ReactNode {
+  const isReady = useStartup();
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider>
+            <StatusBar style="light" />
+            <RootStack />
+            <GoalCelebration />
+            <ToastHost />
+            <BackgroundTasks />
+          </ThemeProvider>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function RootStack(): ReactNode {
+  const palette = usePalette();
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        contentStyle: { backgroundColor: palette.background },
+        ...(route.name.startsWith('sheets/') && SHEET_OPTIONS),
+      })}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+import type { crossword as source } from '../en/crossword';
+import type { Translation } from '../messages';
+
+export const crossword: Translation<typeof source> = {};

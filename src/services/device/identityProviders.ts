@@ -1,0 +1,3 @@
+import type { IdentityProvider } from '../identityProvider';
+
+export const deviceIdentityProviders: IdentityProvider[] = [];

@@ -1,0 +1,3 @@
+export interface IdentityProvider {
+  name: 'google' | 'apple';
+}

@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+import { createCollection } from './collection';
+
+export const reports = createCollection({
+  name: 'reports',
+  schema: z.object({ id: z.string() }),
+  getKey: (record) => record.id,
+});

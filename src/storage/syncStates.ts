@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+import { createCollection } from './collection';
+
+export const syncStates = createCollection({
+  name: 'syncStates',
+  schema: z.object({ id: z.string() }),
+  getKey: (record) => record.id,
+});

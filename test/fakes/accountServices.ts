@@ -1,0 +1,10 @@
+export function createFakeAccountServices() {
+  return {
+    identityProviders: [],
+    tokenStore: {
+      readToken: async () => null,
+      writeToken: async () => {},
+      deleteToken: async () => {},
+    },
+  };
+}

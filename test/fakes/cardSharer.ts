@@ -1,0 +1,3 @@
+export function createFakeCardSharer() {
+  return { shareCard: jest.fn().mockResolvedValue(undefined) };
+}

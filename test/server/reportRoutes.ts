@@ -1,0 +1,5 @@
+import type { Handler } from './http';
+
+export class ReportRoutes {
+  handlers: Record<string, Handler> = {};
+}

@@ -1,0 +1,42 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports. */
+import 'react-native-gesture-handler/jestSetup';
+
+import { configure } from '@testing-library/react-native';
+
+import { fakeAsyncStorage } from './fakes/asyncStorage';
+import { resetDevice } from './fakes/device';
+import { resetProcessState } from './processState';
+import { server } from './server/server';
+
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  __esModule: true,
+  default: require('./fakes/asyncStorage').fakeAsyncStorage,
+}));
+jest.mock('expo-network', () => require('./fakes/device').fakeNetworkModule);
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: () => require('node:crypto').randomUUID(),
+}));
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: jest.fn(() => false),
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(async () => {
+  await resetProcessState();
+  fakeAsyncStorage.reset();
+  resetDevice();
+  server.reset();
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+afterAll(resetProcessState);
