@@ -55,8 +55,8 @@ class AppleClient:
             "iat": now,
             "exp": now + CLIENT_SECRET_LIFETIME_SECONDS,
         }
-        private_key = settings.apple_private_key.get_secret_value()
         try:
-            return jwt.encode(claims, private_key, "ES256", {"kid": settings.apple_key_id})
-        except (ValueError, jwt.InvalidKeyError):
+            key = jwt.Key.load(settings.apple_private_key.get_secret_value(), "ES256")
+            return jwt.encode(claims, key, headers={"kid": settings.apple_key_id})
+        except jwt.InvalidKeyError:
             raise SettingsError("APPLE_PRIVATE_KEY is not a P-256 private key in PEM") from None

@@ -83,8 +83,7 @@ def verify_apple_token(
     try:
         claims = jwt.decode(
             id_token,
-            public_key,
-            [ALGORITHM],
+            jwt.Key.load(public_key, ALGORITHM),
             audience=client_ids,
             issuer=APPLE_ISSUER,
             leeway=CLOCK_SKEW_SECONDS,

@@ -36,16 +36,19 @@ def create_session_token(session: Session, *, settings: Settings, user_id: str) 
     session_id = uuid4().hex
     session.add(AccountSession(id=session_id, user_id=user_id, expires_at=expires_at))
     claims = {"jti": session_id, "aud": AUDIENCE, "exp": expires_at // 1000}
-    return jwt.encode(claims, settings.session_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(settings))
 
 
 def decode_session_id(*, settings: Settings, session_token: str) -> str:
-    secret = settings.session_secret.get_secret_value()
     try:
-        claims = jwt.decode(session_token, secret, [ALGORITHM], audience=AUDIENCE)
+        claims = jwt.decode(session_token, _load_signing_key(settings), audience=AUDIENCE)
     except jwt.InvalidTokenError:
         raise InvalidSessionError("the session token is invalid or expired") from None
     return str(claims["jti"])
+
+
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.session_secret.get_secret_value(), ALGORITHM)
 
 
 def get_session_account(session: Session, *, session_id: str, for_update: bool = False) -> Account:

@@ -1,3 +1,4 @@
+import asyncio
 import datetime
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
@@ -16,10 +17,14 @@ from quebao.leaderboard.schemas import Leaderboard, Score
 from quebao.leaderboard.scores import store_score
 from quebao.leaderboard.service import LeaderboardReader
 
+# Reads that wait for a rebuild or for Redis must not occupy the threads of other routes.
+MAX_CONCURRENT_READ_COUNT = 4
+
 
 @asynccontextmanager
 async def add_leaderboard_state(app: FastAPI) -> AsyncIterator[None]:
     app.state.leaderboard_reader = LeaderboardReader(app.state.resources)
+    app.state.leaderboard_semaphore = asyncio.Semaphore(MAX_CONCURRENT_READ_COUNT)
     app.state.change_notifier = ChangeNotifier(app.state.resources)
     yield
 
@@ -52,7 +57,8 @@ async def get_leaderboard(
             account = get_session_account(session, session_id=session_id)
             return reader.get_leaderboard(session, account=account, period=period, student=student)
 
-    return await run_in_threadpool(load_leaderboard)
+    async with request.app.state.leaderboard_semaphore:
+        return await run_in_threadpool(load_leaderboard)
 
 
 @router.post("/score")

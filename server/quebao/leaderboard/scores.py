@@ -42,6 +42,8 @@ def load_totals(session: Session, *, period: Period, since_version: int | None) 
         select(DailyScore.user_id, func.sum(DailyScore.learned_count))
         .where(is_in_period)
         .group_by(DailyScore.user_id)
+        # Sorts instead of grouping in a temporary table, which spills to disk at 100,000 users.
+        .prefix_with("SQL_BIG_RESULT")
     )
     if since_version is not None:
         # A list of dates, unlike BETWEEN, lets MySQL seek to `since_version` in the index.

@@ -41,8 +41,9 @@ class FakeProvider(ThreadingHTTPServer):
             "exp": now + 600,
             "nonce": hashlib.sha256(NONCE.encode()).hexdigest(),
         }
-        key = self.private_key if key is None else key
-        return jwt.encode(claims | overrides, key, algorithm, {"kid": self.key_id})
+        claims = {name: value for name, value in (claims | overrides).items() if value is not None}
+        key = None if algorithm == "none" else jwt.Key.load(key or self.private_key, algorithm)
+        return jwt.encode(claims, key, algorithm, {"kid": self.key_id})
 
     def list_forms(self, path):
         return [form for request_path, form in self.requests if request_path == path]

@@ -24,8 +24,7 @@ def test_code_is_exchanged_with_an_es256_client_secret(log_in, fake_provider, ap
     [form] = fake_provider.list_forms("/auth/token")
     secret = jwt.decode_complete(
         form.pop("client_secret"),
-        apple_private_key.public_key(),
-        ["ES256"],
+        jwt.Key.load(apple_private_key.public_key(), "ES256"),
         audience="https://appleid.apple.com",
         issuer="TEAM",
         subject="quebao-client",

@@ -1,7 +1,6 @@
 import time
 from types import SimpleNamespace
 
-import jwt
 import pytest
 from cryptography.hazmat.primitives.asymmetric import ec
 
@@ -46,9 +45,7 @@ def test_another_subject_gets_another_user_id(post_login, fake_provider, provide
 @pytest.mark.parametrize("claim", ["aud", "iss", "nonce"])
 @pytest.mark.parametrize("value", ["other", None])
 def test_wrong_claim_is_refused(post_login, fake_provider, provider, claim, value):
-    claims = jwt.decode(fake_provider.sign_token(provider), options={"verify_signature": False})
-    claims = {name: item for name, item in (claims | {claim: value}).items() if item}
-    token = jwt.encode(claims, fake_provider.private_key, "RS256", {"kid": fake_provider.key_id})
+    token = fake_provider.sign_token(provider, **{claim: value})
 
     assert get_error(post_login(provider, token)) == INVALID_TOKEN
 
@@ -69,7 +66,7 @@ def test_only_apple_requires_a_nonce(post_login, fake_provider, provider, expect
 @pytest.mark.parametrize(
     ("algorithm", "key"),
     [
-        ("none", ""),
+        ("none", None),
         ("HS256", "s" * 32),
         ("ES256", ec.generate_private_key(ec.SECP256R1())),
         ("RS512", None),

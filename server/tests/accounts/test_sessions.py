@@ -7,7 +7,7 @@ import pytest
 import time_machine
 from limits import RateLimitItemPerMinute
 
-from tests.accounts.users import SignedInUser
+from tests.accounts.users import SignedInUser, get_utc_date
 
 PROTECTED_ROUTES = [
     ("GET", "/account", None),
@@ -15,7 +15,7 @@ PROTECTED_ROUTES = [
     ("DELETE", "/account", None),
     ("GET", "/sync", None),
     ("POST", "/sync", {"favorites": [], "wrongItems": []}),
-    ("POST", "/score", {"date": "2027-01-09", "learnedCount": 1}),
+    ("POST", "/score", {"date": str(get_utc_date()), "learnedCount": 1}),
     ("GET", "/leaderboard", None),
 ]
 
@@ -68,7 +68,8 @@ def test_token_expires_after_a_year(client):
 
 def test_token_signed_with_another_secret_is_refused(client):
     user = SignedInUser(client)
-    user.token = jwt.encode(jwt.decode(user.token, options={"verify_signature": False}), "s" * 32)
+    claims = jwt.decode(user.token, options={"verify_signature": False})
+    user.token = jwt.encode(claims, jwt.Key.from_secret("s" * 32))
 
     assert user.send_request("GET", "/account").status_code == 401
 
