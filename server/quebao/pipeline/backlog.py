@@ -8,7 +8,7 @@ from sqlmodel import Session, and_, col, func, or_, select
 from quebao.clock import get_epoch_ms
 from quebao.idioms.models import DictionaryName, Idiom
 from quebao.pipeline.enrichment import PENDING_CONDITIONS, enrich_batch, record_failure
-from quebao.pipeline.errors import InvalidReplyError, SkipError
+from quebao.pipeline.errors import InvalidReplyError
 from quebao.pipeline.locks import acquire_lock
 from quebao.pipeline.model_client import ModelClient
 from quebao.pipeline.models import DAY_MS, EnrichmentFailure, Step
@@ -48,12 +48,12 @@ def enrich_backlog(client: ModelClient) -> Iterator[BatchResult]:
         for step, idioms in _iterate_batches(client.resources):
             try:
                 stored_count = enrich_batch(client, step=step, idioms=idioms)
-            except (InvalidReplyError, SkipError) as error:
+            except InvalidReplyError as error:
                 # Without a record, a batch that always fails would block those after it.
                 with client.resources.begin_session() as session:
                     for idiom in idioms:
                         record_failure(session, idiom_id=idiom.id, reason=str(error))
-                raise InvalidReplyError(str(error)) from None
+                raise
             yield BatchResult(step, stored_count, failed_count=len(idioms) - stored_count)
 
 
@@ -64,7 +64,8 @@ def count_remaining_calls(resources: Resources) -> int:
 
 
 def count_pending_idioms(session: Session) -> int:
-    is_pending = or_(*PENDING_CONDITIONS.values(), and_(IS_VARIANT, col(Idiom.polarity).is_(None)))
+    awaits_main_entry = and_(IS_VARIANT, col(Idiom.describes_events).is_(None))
+    is_pending = or_(*PENDING_CONDITIONS.values(), awaits_main_entry)
     return session.exec(select(func.count()).select_from(Idiom).where(is_pending)).one()
 
 

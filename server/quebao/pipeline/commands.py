@@ -1,8 +1,3 @@
-"""Modules that import `openai` are imported inside the commands that call a model.
-
-That import takes about a second, which every other command would otherwise wait for.
-"""
-
 import json
 from pathlib import Path
 from typing import Annotated
@@ -13,8 +8,11 @@ from quebao.command_support import exit_with_error, open_resources
 from quebao.pipeline.errors import ConfigurationError, FeedError
 from quebao.pipeline.feed_config import FeedConfig, load_feed_configs
 from quebao.pipeline.feed_reader import Feed, read_feed
+from quebao.pipeline.manual_runs import process_backlog, process_pending_items, start_manual_run
+from quebao.pipeline.model_client import open_model_client
 from quebao.pipeline.models import MAX_FEED_ADDRESS_LENGTH
 from quebao.pipeline.selection import DEFAULT_MAX_AGE_HOURS
+from quebao.pipeline.tasks import send_item_tasks
 from quebao.stories.models import MAX_SOURCE_NAME_LENGTH, Category
 
 commands = typer.Typer()
@@ -54,15 +52,13 @@ def publish_stories(
     ] = False,
 ) -> None:
     """Read the feeds and publish today's stories."""
-    from quebao.pipeline.manual_runs import process_pending_items, start_manual_run
-    from quebao.pipeline.model_client import open_model_client
-    from quebao.pipeline.tasks import send_item_tasks
-
     try:
         with open_resources() as resources, open_model_client(resources) as client:
             feeds = _select_feeds(resources.settings.feeds_path, feed)
             start_manual_run(resources, feeds=feeds, max_age_hours=max_age_hours, limit=limit)
             if queue:
+                # Celery would retry an unreachable broker, then raise an error of its own type.
+                resources.redis.ping()
                 typer.echo(f"{send_item_tasks(resources)} queued")
             else:
                 process_pending_items(client)
@@ -78,9 +74,6 @@ def enrich_idioms(
     ] = None,
 ) -> None:
     """Give idioms their polarity, translations and examples, main entries first."""
-    from quebao.pipeline.manual_runs import process_backlog
-    from quebao.pipeline.model_client import open_model_client
-
     try:
         with open_resources() as resources, open_model_client(resources) as client:
             process_backlog(client, max_call_count=max_calls)

@@ -15,6 +15,8 @@ from quebao.idioms.derivation import Enrichment, apply_enrichment
 from quebao.idioms.ids import build_idiom_id
 from quebao.idioms.models import Idiom, Polarity
 from quebao.languages import Language, TextByLanguage
+from quebao.pipeline.errors import InvalidReplyError, SkipError
+from quebao.pipeline.locks import wait_for_lock
 from quebao.pipeline.model_client import ModelClient
 from quebao.pipeline.models import EnrichmentFailure, Step
 from quebao.pipeline.replies import (
@@ -67,19 +69,28 @@ def enrich_on_demand(client: ModelClient, *, step: Step, idiom_ids: Collection[s
 
 def enrich_batch(client: ModelClient, *, step: Step, idioms: Sequence[Idiom]) -> int:
     """Run `step` for `idioms` in one call, and return the number of usable entries."""
-    entries = {
-        build_idiom_id(entry.headword): entry for entry in _request_entries(client, step, idioms)
-    }
-    stored_count = 0
-    for idiom in idioms:
-        # One transaction an idiom: workers with overlapping batches cannot deadlock.
-        with client.resources.begin_session() as session:
+    try:
+        reply_entries = _request_entries(client, step, idioms)
+    except SkipError as refusal:
+        # A refusal to explain idioms is no verdict on the story that needs them.
+        raise InvalidReplyError(str(refusal)) from None
+    entries = {build_idiom_id(entry.headword): entry for entry in reply_entries}
+    # Rows that another worker finished during the call are left alone: a card may rest on them.
+    statement = select(Idiom).where(
+        col(Idiom.id).in_([idiom.id for idiom in idioms]), PENDING_CONDITIONS[step]
+    )
+    failed_count = 0
+    resources = client.resources
+    # Overlapping batches would lock main entries and their variants in different orders.
+    with wait_for_lock(resources.engine, "enrichment"), resources.begin_session() as session:
+        session.autoflush = False
+        for idiom in session.exec(statement.with_for_update()).all():
             try:
-                _store_entry(session, step, idiom.id, entries.get(idiom.id))
-                stored_count += 1
+                _store_entry(session, idiom, entries.get(idiom.id))
             except _InvalidEntryError as error:
                 record_failure(session, idiom_id=idiom.id, reason=f"{step}: {error}")
-    return stored_count
+                failed_count += 1
+    return len(idioms) - failed_count
 
 
 def record_failure(session: Session, *, idiom_id: str, reason: str) -> None:
@@ -102,15 +113,10 @@ def _request_entries(
 
 
 def _store_entry(
-    session: Session, step: Step, idiom_id: str, entry: IdiomLabel | IdiomTranslation | None
+    session: Session, idiom: Idiom, entry: IdiomLabel | IdiomTranslation | None
 ) -> None:
     if entry is None:
         raise _InvalidEntryError("the reply has no entry for this headword")
-    statement = select(Idiom).where(Idiom.id == idiom_id, PENDING_CONDITIONS[step])
-    idiom = session.exec(statement.with_for_update()).first()
-    if idiom is None:
-        # Another worker stored this step during the call, and a card may already rest on it.
-        return
     if isinstance(entry, IdiomLabel):
         _store_label(session, idiom, entry)
     else:

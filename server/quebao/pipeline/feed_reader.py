@@ -41,6 +41,8 @@ def read_feed(address: str, *, timeout_seconds: float = FEED_TIMEOUT_SECONDS) ->
         content, headers = _download_feed(address, timeout_seconds)
     else:
         content, headers = _read_file(Path(address)), {}
+    if not content:
+        raise FeedError("the feed is empty (0 bytes)")
     if len(content) > MAX_FEED_BYTES:
         raise FeedError(f"the feed is larger than {MAX_FEED_BYTES} bytes")
     return _parse_feed(content, headers)
@@ -111,10 +113,14 @@ def _parse_feed(content: bytes, headers: dict[str, str]) -> Feed:
 
 def _build_item(entry: dict[str, Any]) -> FeedItem:
     bodies = [entry.get("summary", ""), *(part["value"] for part in entry.get("content", []))]
+    timestamps = (entry[key] for key in ("published", "updated") if key in entry)
+    title = entry.get("title", "")
+    if entry.get("title_detail", {}).get("type") == "text/plain":
+        title = title.replace("<", "&lt;")
     return FeedItem(
-        title=extract_text(entry.get("title", "")),
+        title=extract_text(title),
         summary=remove_byline(max(map(extract_text, bodies), key=len)),
         url=normalize_link(entry.get("feedburner_origlink") or entry.get("link", "")),
-        published_at=parse_timestamp(entry.get("published") or entry.get("updated", "")),
+        published_at=parse_timestamp(next(filter(None, timestamps), "")),
         author=extract_text(entry.get("author_detail", {}).get("name", "")) or None,
     )

@@ -54,6 +54,8 @@ def process_pending_items(client: ModelClient) -> None:
             typer.echo(f"[{counts.total()}/{len(item_ids)}] {item.outcome}: {item.title}{reason}")
     outcomes = (Outcome.PUBLISHED, Outcome.SKIPPED, Outcome.FAILED)
     typer.echo(", ".join(f"{counts[outcome]} {outcome}" for outcome in outcomes))
+    if counts[Outcome.PENDING]:
+        typer.echo(f"{counts[Outcome.PENDING]} in progress in another process")
     if counts[Outcome.FAILED]:
         exit_with_error("some items failed; the next run takes them again")
 

@@ -1,12 +1,15 @@
-"""Calls to the Chat Completions endpoint that LLM_BASE_URL names."""
+"""Calls to the Chat Completions endpoint that LLM_BASE_URL names.
+
+`openai` takes about a second to import, so only the functions that use it import it. The API and
+the other commands load this module too.
+"""
 
 import json
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from dataclasses import dataclass
-from typing import TypeVar
+from typing import TYPE_CHECKING, TypeVar
 
-import openai
 from pydantic import BaseModel, Field, ValidationError
 
 from quebao.pipeline.errors import (
@@ -22,6 +25,9 @@ from quebao.pipeline.replies import Reply
 from quebao.pipeline.usage import record_call
 from quebao.resources import Resources
 from quebao.settings import Settings
+
+if TYPE_CHECKING:
+    from openai import OpenAI
 
 MAX_QUOTED_LENGTH = 200
 # Without a key the client would read OPENAI_API_KEY and send it to LLM_BASE_URL.
@@ -54,7 +60,7 @@ class _Completion(BaseModel):
 @dataclass(frozen=True)
 class ModelClient:
     resources: Resources
-    api: openai.OpenAI
+    api: "OpenAI"
     model: str
     # The run to which tokens are added.
     run_id: int | None = None
@@ -78,6 +84,8 @@ class ModelClient:
     def _request_completion(
         self, step: Step, payload: Mapping[str, object], reply_type: type[Reply]
     ) -> _Completion:
+        import openai
+
         schema = build_reply_schema(reply_type)
         try:
             response = self.api.chat.completions.with_raw_response.create(
@@ -136,6 +144,8 @@ def get_model_endpoint(settings: Settings) -> tuple[str, str]:
 
 @contextmanager
 def open_model_client(resources: Resources) -> Iterator[ModelClient]:
+    import openai
+
     settings = resources.settings
     base_url, model = get_model_endpoint(settings)
     api_key = settings.llm_api_key.get_secret_value() if settings.llm_api_key else None

@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable
 
 from quebao.pipeline.script_checks import HAN, HANGUL, LATIN
 
@@ -29,7 +29,7 @@ def find_person_references(text: str, name_forms: Iterable[str]) -> list[str]:
     for name_form in name_forms:
         characters = re.sub(SEPARATOR, "", _normalize_text(name_form))
         # A single character is a part of ordinary words, as 卓 is of 卓越.
-        if len(characters) > 1 and any(_match_name(characters, text)):
+        if len(characters) > 1 and _contains_name(text, name_form.strip(), characters):
             references.append(name_form)
         if re.fullmatch(f"[{HAN}]{{1,3}}|[{HAN}]{TITLE}", characters):
             surnames.add(characters[0])
@@ -37,7 +37,7 @@ def find_person_references(text: str, name_forms: Iterable[str]) -> list[str]:
     return list(dict.fromkeys([*references, *re.findall("|".join(patterns), text)]))
 
 
-def _match_name(characters: str, text: str) -> Iterator[str]:
+def _contains_name(text: str, name_form: str, characters: str) -> bool:
     pattern = f"{SEPARATOR}*".join(map(re.escape, characters))
     if re.fullmatch(f"[{HANGUL}]+", characters):
         # A particle follows a Korean name with no space, so only its start is a word boundary.
@@ -47,11 +47,10 @@ def _match_name(characters: str, text: str) -> Iterator[str]:
             pattern = f"(?<![{script}]){pattern}"
         if re.match(f"[{script}]", characters[-1]):
             pattern = f"{pattern}(?![{script}])"
-    for match in re.findall(pattern, text, re.IGNORECASE):
-        # The surnames He and Long are not the words "he" and "long".
-        is_common_word = match.isascii() and match.isalpha() and match.islower()
-        if not is_common_word or characters.islower():
-            yield match
+    # The names Long and Isa are not the words "long" and "is a".
+    requires_capital = name_form.isalpha() and name_form.istitle()
+    matches = re.findall(pattern, text, re.IGNORECASE)
+    return any(not (requires_capital and match.islower()) for match in matches)
 
 
 def _normalize_text(text: str) -> str:

@@ -1,7 +1,9 @@
 """Triage, writing and review: the model calls that turn one item into a story."""
 
 from collections.abc import Mapping
+from contextlib import suppress
 
+from pydantic import ValidationError
 from sqlalchemy import update
 from sqlmodel import col
 
@@ -24,6 +26,7 @@ REVIEW_FAULTS = {
     "positive_idiom_fits": "the positive idiom does not fit",
     "negative_idiom_fits": "the negative idiom does not fit",
     "is_supported_by_source": "the card says something that the source does not",
+    "sides_share_subject": "a rewrite is not about the subject of the headline",
     "spares_individuals": "the card names or criticizes an individual",
     "translations_agree": "a translation differs from the Chinese",
 }
@@ -150,7 +153,9 @@ class StoryWriter:
         """Return the reply that an earlier attempt stored, or request and store it."""
         item, key = self._item, f"{step}:{draft_index}"
         if key in item.replies:
-            return reply_type.model_validate_json(item.replies[key])
+            # A reply stored by an earlier release can lack a field, and is then requested again.
+            with suppress(ValidationError):
+                return reply_type.model_validate_json(item.replies[key])
         reply = self._client.request_reply(step, {"source": self._source, **payload}, reply_type)
         item.replies = item.replies | {key: reply.model_dump_json()}
         with self._client.resources.begin_session() as session:

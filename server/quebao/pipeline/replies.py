@@ -68,6 +68,7 @@ class ReviewReply(Reply):
     positive_idiom_fits: bool
     negative_idiom_fits: bool
     is_supported_by_source: bool
+    sides_share_subject: bool
     spares_individuals: bool
     translations_agree: bool
     sensitive: bool
