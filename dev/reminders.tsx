@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { formatTimeOfDay } from '@/core/dates';
 import { DeviceTimePicker } from '@/services/device/DeviceTimePicker';
 import { deviceNotificationPermission, deviceReminderScheduler } from '@/services/device/reminders';
 import type { PermissionStatus, TimePickerProps } from '@/services/reminders';
@@ -27,7 +28,7 @@ function StubTimePicker({ label, value, onChange }: TimePickerProps): ReactNode 
     <input
       type="time"
       aria-label={label}
-      value={[value.hour, value.minute].map((part) => String(part).padStart(2, '0')).join(':')}
+      value={formatTimeOfDay(value)}
       onChange={({ target: { valueAsDate: date } }) => {
         if (date) onChange({ hour: date.getUTCHours(), minute: date.getUTCMinutes() });
       }}

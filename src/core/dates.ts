@@ -15,3 +15,13 @@ export function shiftIsoDate(isoDate: string, dayCount: number): string {
 export function getNextStamp(previous: { updatedAt: number } | undefined, now: number): number {
   return Math.max(now, (previous?.updatedAt ?? 0) + 1);
 }
+
+export interface TimeOfDay {
+  hour: number;
+  minute: number;
+}
+
+/** Returns the time as HH:mm. */
+export function formatTimeOfDay({ hour, minute }: TimeOfDay): string {
+  return [hour, minute].map((part) => String(part).padStart(2, '0')).join(':');
+}

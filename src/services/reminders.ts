@@ -1,9 +1,6 @@
 import type { ComponentType } from 'react';
 
-export interface TimeOfDay {
-  hour: number;
-  minute: number;
-}
+import type { TimeOfDay } from '@/core/dates';
 
 export interface ReminderContent {
   title: string;

@@ -16,6 +16,14 @@ export const learnDays = createCollection<LearnDay>({
   getKey: (day) => day.date,
 });
 
+const listeners = new Set<(learnedCount: number) => void>();
+
+/** Calls `listener` with today's count after each new event; returns the unsubscriber. */
+export function subscribeToLearnEvents(listener: (learnedCount: number) => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
 export function recordLearnEvent(event: LearnEvent): void {
   const date = formatIsoDate(Date.now());
   const day = learnDays.getRecord(date) ?? { date, events: [] };
@@ -23,4 +31,5 @@ export function recordLearnEvent(event: LearnEvent): void {
   if (nextDay === day) return;
   enqueueWrites('score', [date]);
   void learnDays.putRecords([nextDay]);
+  listeners.forEach((listener) => listener(nextDay.events.length));
 }

@@ -1,0 +1,1 @@
+export { DailyGoalSheet as default } from '@/features/progress/DailyGoalSheet';
