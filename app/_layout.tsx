@@ -1,4 +1,3 @@
-export { CrashScreen as ErrorBoundary } from '@/features/shell/CrashScreen';
 export { RootLayout as default } from '@/features/shell/RootLayout';
 
 // A screen that a link opens has the tabs under it.

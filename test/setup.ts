@@ -1,7 +1,8 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports. */
 import 'react-native-gesture-handler/jestSetup';
 
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 import { fakeAsyncStorage } from './fakes/asyncStorage';
 import { resetDevice } from './fakes/device';
@@ -27,6 +28,7 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 
 configure({ asyncUtilTimeout: 15_000 });
+notifyManager.setNotifyFunction(act);
 
 beforeEach(async () => {
   await resetProcessState();

@@ -1,27 +1,45 @@
-import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useTranslate } from '@/i18n/translate';
 import { EmptyState, RetryButton } from '@/ui/EmptyState';
+import { ErrorBoundary } from '@/ui/ErrorBoundary';
 import { Header } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
-import { ThemeProvider } from '@/ui/ThemeProvider';
 
-/** Replaces the root layout after a render error, so it brings its own theme. */
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+interface CrashScreenProps {
+  hasBackButton?: boolean;
+  onRetry: () => void;
+}
+
+export function CrashScreen({ hasBackButton, onRetry }: CrashScreenProps): ReactNode {
   const translate = useTranslate();
   return (
-    <ThemeProvider>
-      <Screen>
-        <Header title={translate('common.appName')} subtitle={translate('common.tagline')} />
-        <EmptyState
-          pose="thinking"
-          title={translate('common.crash.title')}
-          message={translate('common.crash.message')}
-        >
-          <RetryButton onPress={retry} />
-        </EmptyState>
-      </Screen>
-    </ThemeProvider>
+    <Screen>
+      <Header hasBackButton={hasBackButton} title={translate('common.appName')} />
+      <EmptyState
+        pose="thinking"
+        title={translate('common.crash.title')}
+        message={translate('common.crash.message')}
+      >
+        <RetryButton onPress={onRetry} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** Confines a render error to one screen, so the navigator and the other screens keep working. */
+export function ScreenBoundary({
+  hasBackButton,
+  children,
+}: {
+  hasBackButton?: boolean;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <ErrorBoundary
+      renderFallback={(retry) => <CrashScreen hasBackButton={hasBackButton} onRetry={retry} />}
+    >
+      {children}
+    </ErrorBoundary>
   );
 }

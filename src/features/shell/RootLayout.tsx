@@ -13,6 +13,7 @@ import { ToastHost } from '@/ui/ToastHost';
 import { durationMs } from '@/ui/tokens';
 
 import { BackgroundTasks } from './BackgroundTasks';
+import { CrashScreen, ScreenBoundary } from './CrashScreen';
 import { useStartup } from './useStartup';
 
 const SHEET_OPTIONS = {
@@ -24,8 +25,9 @@ const SHEET_OPTIONS = {
 } as const;
 
 export function RootLayout(): ReactNode {
-  const isReady = useStartup();
-  if (!isReady) return null;
+  const { status, retryStartup } = useStartup();
+  if (status === 'loading') return null;
+  if (status === 'failed') return <CrashScreen onRetry={retryStartup} />;
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
@@ -47,6 +49,7 @@ function RootStack(): ReactNode {
   const palette = usePalette();
   return (
     <Stack
+      screenLayout={({ children }) => <ScreenBoundary hasBackButton>{children}</ScreenBoundary>}
       screenOptions={({ route }) => ({
         headerShown: false,
         contentStyle: { backgroundColor: palette.background },

@@ -2,13 +2,18 @@ import { Tabs } from 'expo-router/js-tabs';
 import { type ReactNode, useMemo } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScreenBoundary } from './CrashScreen';
 import { TabBar, TABS } from './TabBar';
 
 export function TabsLayout(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabInsets>{children}</TabInsets>}
+      screenLayout={({ children }) => (
+        <TabInsets>
+          <ScreenBoundary>{children}</ScreenBoundary>
+        </TabInsets>
+      )}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TABS.map(({ routeName }) => (

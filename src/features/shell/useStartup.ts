@@ -17,21 +17,29 @@ async function loadStoredState(services: Services): Promise<void> {
   await restoreSession(services);
 }
 
-/** Returns whether the app can render, and throws a start-up failure to the error boundary. */
-export function useStartup(): boolean {
+interface Startup {
+  status: 'loading' | 'ready' | 'failed';
+  retryStartup: () => void;
+}
+
+export function useStartup(): Startup {
   const services = useServices();
-  const [outcome, setOutcome] = useState<{ error?: unknown } | null>(null);
+  const [status, setStatus] = useState<Startup['status']>('loading');
 
   useEffect(() => watchConnectivity(), []);
   useEffect(() => {
-    loadStoredState(services)
-      .then(
-        () => setOutcome({}),
-        (error: unknown) => setOutcome({ error }),
-      )
-      .finally(hideSplashScreen);
-  }, [services]);
+    if (status !== 'loading') {
+      hideSplashScreen();
+      return;
+    }
+    loadStoredState(services).then(
+      () => setStatus('ready'),
+      (error: unknown) => {
+        console.error('loadStoredState failed', error);
+        setStatus('failed');
+      },
+    );
+  }, [services, status]);
 
-  if (outcome?.error) throw outcome.error;
-  return outcome !== null;
+  return { status, retryStartup: () => setStatus('loading') };
 }
