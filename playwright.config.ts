@@ -43,7 +43,12 @@ export default defineConfig({
     },
     {
       command: `npx expo start dev --no-dev --port ${APP_PORT}`,
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_DEV_API_PORT: `${API_PORT}` },
+      env: {
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+        EXPO_PUBLIC_DEV_API_PORT: `${API_PORT}`,
+      },
       url: APP_URL,
       timeout: 600_000,
       reuseExistingServer,
