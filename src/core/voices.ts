@@ -2,6 +2,18 @@ import type { Language } from './languages';
 
 export const MIN_SPEECH_RATE = 0.5;
 export const MAX_SPEECH_RATE = 1.5;
+export const SPEECH_RATE_STEP = 0.1;
+
+const PREFERRED_REGIONS: Record<Language, string> = {
+  'zh-Hant': 'tw',
+  en: 'us',
+  ko: 'kr',
+  ja: 'jp',
+};
+// iOS lists sound effects (Bells, Bubbles) and robotic voices beside its natural ones.
+const NOVELTY_VOICE_ID = /^com\.apple\.(eloquence|speech\.synthesis)\./;
+// Android names a voice with its identifier, such as cmn-tw-x-ctc-local.
+const IDENTIFIER_NAME = /^[a-z]{2,3}([-_]|$)/;
 
 export interface Voice {
   id: string;
@@ -15,7 +27,7 @@ function getSubtags(voice: Voice): string[] {
   return voice.languageTag.toLowerCase().split(/[-_]/);
 }
 
-function speaksLanguage(voice: Voice, language: Language): boolean {
+export function speaksLanguage(voice: Voice, language: Language): boolean {
   const [primarySubtag, ...otherSubtags] = getSubtags(voice);
   if (language !== 'zh-Hant') return primarySubtag === language;
   const isCantonese = otherSubtags.some((subtag) => ['hk', 'mo', 'yue'].includes(subtag));
@@ -26,13 +38,24 @@ export function isTaiwanVoice(voice: Voice): boolean {
   return getSubtags(voice).includes('tw');
 }
 
+export function requiresNetwork(voice: Voice): boolean {
+  return voice.id.endsWith('-network');
+}
+
+export function hasDisplayName(voice: Voice): boolean {
+  return !IDENTIFIER_NAME.test(voice.name);
+}
+
 /** Returns the voices that speak `language`, best first. */
 export function rankVoices(voices: readonly Voice[], language: Language): Voice[] {
   const getScore = (voice: Voice): number =>
-    2 * Number(isTaiwanVoice(voice)) + Number(voice.isEnhanced);
+    4 * Number(getSubtags(voice).includes(PREFERRED_REGIONS[language])) +
+    2 * Number(!requiresNetwork(voice) && !NOVELTY_VOICE_ID.test(voice.id)) +
+    Number(voice.isEnhanced);
+  // Android returns an unordered set, so ties are broken by `id`.
   return voices
     .filter((voice) => speaksLanguage(voice, language))
-    .sort((first, second) => getScore(second) - getScore(first));
+    .sort((first, second) => getScore(second) - getScore(first) || (first.id < second.id ? -1 : 1));
 }
 
 export function chooseVoice(
@@ -42,6 +65,15 @@ export function chooseVoice(
 ): Voice | undefined {
   const ranked = rankVoices(voices, language);
   return ranked.find((voice) => voice.id === preferredId) ?? ranked[0];
+}
+
+/** Rounds `rate` to one decimal inside the supported range. */
+export function normalizeRate(rate: number): number {
+  return Math.min(MAX_SPEECH_RATE, Math.max(MIN_SPEECH_RATE, Number(rate.toFixed(1))));
+}
+
+export function formatRate(rate: number): string {
+  return `${rate.toFixed(1)}×`;
 }
 
 /** Replaces the idiom in `text` with the homophones that make a speech engine read it right. */

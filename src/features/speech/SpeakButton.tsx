@@ -2,49 +2,52 @@ import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 
 import type { IdiomSummary } from '@/api/generated/types.gen';
 import type { LocalizedText } from '@/core/languages';
 import { useTranslate } from '@/i18n/translate';
-import { DISABLED_OPACITY } from '@/ui/controlColors';
 import { IconButton, type IconButtonProps } from '@/ui/IconButton';
 import { showToast } from '@/ui/toast';
 
 import { useSpeech } from './useSpeech';
 
-type Appearance = Pick<IconButtonProps, 'variant' | 'style'>;
+type Appearance = Partial<Pick<IconButtonProps, 'icon' | 'isFilled' | 'variant' | 'style'>>;
 
 interface SpeakButtonProps extends Appearance {
   content: LocalizedText;
   label: string;
 }
 
-export function SpeakButton({ content, label, variant, style }: SpeakButtonProps): ReactNode {
+export function SpeakButton({
+  content,
+  icon = Volume2,
+  isFilled,
+  ...props
+}: SpeakButtonProps): ReactNode {
   const translate = useTranslate();
   const { isPlaying, hasNoVoice, togglePlayback } = useSpeech(content);
   if (hasNoVoice) {
     const hint = translate('speech.noVoice');
-    // It is disabled for playback, but still takes the tap that asks why.
+    // A disabled view takes no touch on Android, so its parent takes the tap that asks why.
     return (
-      <IconButton
-        icon={VolumeOff}
-        variant={variant}
-        label={label}
-        accessibilityState={{ disabled: true }}
-        accessibilityHint={hint}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
         onPress={() => showToast({ kind: 'warning', message: hint })}
-        style={[style, { opacity: DISABLED_OPACITY }]}
-      />
+        style={styles.hintTarget}
+      >
+        <IconButton {...props} disabled icon={VolumeOff} accessibilityHint={hint} />
+      </Pressable>
     );
   }
   return (
     <IconButton
-      icon={isPlaying ? Square : Volume2}
-      isFilled={isPlaying}
-      variant={variant}
-      label={isPlaying ? translate('speech.stop') : label}
+      {...props}
+      icon={isPlaying ? Square : icon}
+      isFilled={isPlaying || isFilled}
+      label={isPlaying ? translate('speech.stop') : props.label}
       onPress={togglePlayback}
-      style={style}
     />
   );
 }
@@ -62,3 +65,7 @@ export function SpeakIdiomButton({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  hintTarget: { pointerEvents: 'box-only' },
+});

@@ -1,10 +1,10 @@
+import { focusManager } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useId } from 'react';
 
 import type { LocalizedText } from '@/core/languages';
-import { chooseVoice } from '@/core/voices';
+import { speaksLanguage } from '@/core/voices';
 import { useServices } from '@/services/Services';
-import { useSettings } from '@/storage/settings';
 
 import { playSpeech, stopSpeech, usePlayback } from './playback';
 import { useVoices } from './useVoices';
@@ -12,31 +12,35 @@ import { useVoices } from './useVoices';
 interface SpeechControl {
   isPlaying: boolean;
   hasNoVoice: boolean;
+  startPlayback: () => void;
   togglePlayback: () => void;
 }
 
 export function useSpeech({ text, language }: LocalizedText): SpeechControl {
-  const controlId = useId();
+  // A list recycles a row's control for another text, which must not inherit the playback.
+  const controlId = useId() + text;
   const { speechEngine } = useServices();
-  const voices = useVoices();
-  const voiceId = useSettings((settings) => settings.voiceId);
-  const voice = voices && chooseVoice(voices, language, voiceId);
+  const hasNoVoice = useVoices()?.some((voice) => speaksLanguage(voice, language)) === false;
   const isPlaying = usePlayback(({ request }) => request?.controlId === controlId);
 
   useFocusEffect(
-    useCallback(
-      () => () => {
+    useCallback(() => {
+      function stopOwnPlayback(): void {
         if (usePlayback.getState().request?.controlId === controlId) stopSpeech(speechEngine);
-      },
-      [controlId, speechEngine],
-    ),
+      }
+      // In the background Android keeps speaking, and iOS suspends speech without a callback.
+      const unsubscribe = focusManager.subscribe((isActive) => !isActive && stopOwnPlayback());
+      return () => {
+        unsubscribe();
+        stopOwnPlayback();
+      };
+    }, [controlId, speechEngine]),
   );
 
-  function togglePlayback(): void {
-    const { rate } = useSettings.getState();
-    if (isPlaying) stopSpeech(speechEngine);
-    else if (voice) void playSpeech(speechEngine, { controlId, text, voice, rate });
+  function startPlayback(): void {
+    if (!hasNoVoice) void playSpeech(speechEngine, { controlId, text, language });
   }
 
-  return { isPlaying, hasNoVoice: voices !== undefined && !voice, togglePlayback };
+  const togglePlayback = isPlaying ? (): void => stopSpeech(speechEngine) : startPlayback;
+  return { isPlaying, hasNoVoice, startPlayback, togglePlayback };
 }

@@ -1,9 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
+import { queryClient } from '@/api/queryClient';
 import type { Voice } from '@/core/voices';
 import { useServices } from '@/services/Services';
 import type { SpeechEngine } from '@/services/speechEngine';
 
+const QUERY_KEY = ['voices'];
 const LIST_TIMEOUT_MS = 2000;
 
 /** Rejects when the list is empty or late, as it is while Android's engine starts. */
@@ -18,18 +20,25 @@ function fetchVoices(engine: SpeechEngine): Promise<Voice[]> {
   });
 }
 
-/** The installed voices, or undefined until the engine has answered or timed out. */
-export function useVoices(): Voice[] | undefined {
-  const { speechEngine } = useServices();
-  const { data, isFetched } = useQuery({
-    queryKey: ['voices'],
-    queryFn: () => fetchVoices(speechEngine),
+function buildVoicesQuery(engine: SpeechEngine): UseQueryOptions<Voice[]> {
+  return {
+    queryKey: QUERY_KEY,
+    queryFn: () => fetchVoices(engine),
     retry: 2,
     retryDelay: 500,
     retryOnMount: false,
     // The user can add or remove a voice only while the app is in the background.
     refetchOnMount: false,
     gcTime: Infinity,
-  });
+  };
+}
+
+export function loadVoices(engine: SpeechEngine): Promise<Voice[]> {
+  return queryClient.ensureQueryData(buildVoicesQuery(engine));
+}
+
+/** The installed voices, or undefined until the engine has answered or timed out. */
+export function useVoices(): Voice[] | undefined {
+  const { data, isFetched } = useQuery(buildVoicesQuery(useServices().speechEngine));
   return data ?? (isFetched ? [] : undefined);
 }

@@ -24,7 +24,11 @@ export const idiom: Translation<typeof source> = {
     play: '例文%{number}を読み上げる',
     playTranslation: '訳%{number}を読み上げる',
   },
-  origin: '由来',
+  origin: {
+    title: '由来',
+    expand: '全文を読む',
+    collapse: '閉じる',
+  },
   synonyms: '類義の成語',
   antonyms: '対義の成語',
   stories: 'ニュースでの使われ方',
@@ -47,9 +51,7 @@ export const idiom: Translation<typeof source> = {
   },
   source: {
     title: '出典',
-    readingAndMeaning: '読みと意味：%{dictionary}',
     readingOnly: '読み：%{dictionary}',
-    version: 'バージョン %{version}',
     ownMeanings: '意味とその他の内容：Quebao が AI で作成',
     modelParts: 'AI が作成：%{parts}',
     parts: {

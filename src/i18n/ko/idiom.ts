@@ -24,7 +24,11 @@ export const idiom: Translation<typeof source> = {
     play: '예문 %{number} 듣기',
     playTranslation: '번역 %{number} 듣기',
   },
-  origin: '유래',
+  origin: {
+    title: '유래',
+    expand: '전체 읽기',
+    collapse: '접기',
+  },
   synonyms: '비슷한 성어',
   antonyms: '반대되는 성어',
   stories: '뉴스 속 쓰임',
@@ -47,9 +51,7 @@ export const idiom: Translation<typeof source> = {
   },
   source: {
     title: '출처',
-    readingAndMeaning: '독음과 뜻: %{dictionary}',
     readingOnly: '독음: %{dictionary}',
-    version: '버전 %{version}',
     ownMeanings: '뜻과 나머지 내용: Quebao가 AI로 작성',
     modelParts: 'AI 작성: %{parts}',
     parts: {

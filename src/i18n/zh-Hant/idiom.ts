@@ -24,7 +24,11 @@ export const idiom: Translation<typeof source> = {
     play: '朗讀例句 %{number}',
     playTranslation: '朗讀翻譯 %{number}',
   },
-  origin: '典故',
+  origin: {
+    title: '典故',
+    expand: '閱讀全文',
+    collapse: '收合',
+  },
   synonyms: '近義成語',
   antonyms: '反義成語',
   stories: '新聞裡的用法',
@@ -46,9 +50,7 @@ export const idiom: Translation<typeof source> = {
   },
   source: {
     title: '資料來源',
-    readingAndMeaning: '讀音與語義：%{dictionary}',
     readingOnly: '讀音：%{dictionary}',
-    version: '版本 %{version}',
     ownMeanings: '語義及其餘內容：鵲報自編，由 AI 撰寫',
     modelParts: '由 AI 撰寫：%{parts}',
     parts: {

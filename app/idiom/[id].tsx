@@ -1,0 +1,1 @@
+export { IdiomScreen as default } from '@/features/idiom/IdiomScreen';

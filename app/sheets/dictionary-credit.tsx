@@ -1,0 +1,1 @@
+export { DictionaryCreditSheet as default } from '@/features/idiom/DictionaryCreditSheet';

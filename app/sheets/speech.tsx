@@ -1,0 +1,1 @@
+export { SpeechSheet as default } from '@/features/speech/SpeechSheet';

@@ -1,0 +1,69 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+
+import type { IdiomEntry } from '@/core/idiomEntries';
+import { useKnownIdioms } from '@/features/catalog/useCatalog';
+import { useTranslate } from '@/i18n/translate';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+
+import { DiscardedNoteOffers } from './note/DiscardedNoteOffers';
+import { NoteSection } from './note/NoteSection';
+import { ExamplesSection } from './sections/ExamplesSection';
+import { HeadwordCard } from './sections/HeadwordCard';
+import { MeaningSection } from './sections/MeaningSection';
+import { OriginSection } from './sections/OriginSection';
+import { RelatedWords } from './sections/RelatedWords';
+import { StoriesSection } from './sections/StoriesSection';
+import { WarningCard } from './WarningCard';
+
+interface EntrySectionsProps {
+  entry: IdiomEntry;
+  /** Shown after the meaning while `entry` is only a summary. */
+  placeholder: ReactNode;
+}
+
+export function EntrySections({ entry, placeholder }: EntrySectionsProps): ReactNode {
+  const translate = useTranslate();
+  const knownIdioms = useKnownIdioms();
+  const { mainEntryId, otherMainEntryIds = [], antonyms = [], commonErrorNote, definition } = entry;
+  return (
+    <>
+      <HeadwordCard idiom={entry} />
+      <MeaningSection entry={entry} />
+      <RelatedWords
+        title={translate('idiom.meaning.mainEntry')}
+        words={mainEntryId ? [mainEntryId, ...otherMainEntryIds] : otherMainEntryIds}
+        knownIdioms={knownIdioms}
+      />
+      {placeholder}
+      {commonErrorNote ? (
+        <WarningCard icon={TriangleAlert} title={translate('idiom.commonError')}>
+          <Text variant="study">{commonErrorNote}</Text>
+        </WarningCard>
+      ) : null}
+      <ExamplesSection entry={entry} />
+      <NoteSection idiomId={entry.id} />
+      <DiscardedNoteOffers idiomId={entry.id} />
+      {definition ? (
+        <Section title={translate('idiom.definition')}>
+          <Text variant="study" selectable>
+            {definition}
+          </Text>
+        </Section>
+      ) : null}
+      <OriginSection entry={entry} />
+      <RelatedWords
+        title={translate('idiom.synonyms')}
+        words={entry.synonyms}
+        knownIdioms={knownIdioms}
+      />
+      <RelatedWords
+        title={translate('idiom.antonyms')}
+        words={antonyms}
+        knownIdioms={knownIdioms}
+      />
+      <StoriesSection idiomId={entry.id} />
+    </>
+  );
+}
