@@ -13,7 +13,7 @@ class Notice(Enum):
     REPORTS_DISMISSED = "Reports dismissed."
     IDIOM_CORRECTED = "Idiom corrected."
     NICKNAME_RESET = "Nickname reset to its generated one."
-    UPLOAD_QUEUED = "File received. A worker is about to load it."
+    UPLOAD_QUEUED = "File received. Its outcome appears under Uploads."
     RUN_QUEUED = "Run requested. It appears below when a worker starts it."
     LOGGED_OUT = "You are signed out."
 

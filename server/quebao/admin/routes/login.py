@@ -77,7 +77,8 @@ def _render_login(
         return_url=return_url,
         rejected_email=rejected_email,
     )
-    _set_session_cookie(response, session_token)
+    if session_token != request.cookies.get(SESSION_COOKIE):
+        _set_session_cookie(response, session_token)
     return response
 
 

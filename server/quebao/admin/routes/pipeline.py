@@ -9,6 +9,7 @@ from quebao.admin.services import pipeline
 from quebao.admin.services.audit import AuditTarget, record_action
 from quebao.dependencies import ResourcesDep, SessionDep
 from quebao.pipeline.models import Outcome
+from quebao.pipeline.tasks import START_RUN_TASK
 
 router = APIRouter(prefix="/pipeline")
 
@@ -40,7 +41,7 @@ def show_pipeline(
 def start_run(session: SessionDep, resources: ResourcesDep, moderator: ModeratorDep) -> Response:
     target = AuditTarget(TargetType.PIPELINE, "pipeline")
     record_action(session, moderator=moderator, action=AuditAction.START_RUN, target=target)
-    resources.celery.send_task("pipeline.start_run")
+    resources.celery.send_task(START_RUN_TASK)
     return build_redirect(build_url("/pipeline"), Notice.RUN_QUEUED)
 
 

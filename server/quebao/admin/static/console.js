@@ -49,10 +49,22 @@ function addSuggestions(container) {
   });
 }
 
-function warnAboutUnsavedEdits(form) {
+function protectUnsavedEdits(form) {
   let hasUnsavedEdits = form.dataset.editForm === 'unsaved';
   form.addEventListener('input', () => (hasUnsavedEdits = true));
-  form.addEventListener('submit', () => (hasUnsavedEdits = false));
+  // Submitting without a session or a connection would leave the page and lose the edits.
+  form.addEventListener('submit', async (event) => {
+    event.preventDefault();
+    try {
+      const latest = await fetchDocument(form.action);
+      form.elements.csrf_token.value = latest.querySelector('[name="csrf_token"]').value;
+    } catch {
+      form.querySelector('.save-error').hidden = false;
+      return;
+    }
+    hasUnsavedEdits = false;
+    form.submit();
+  });
   window.addEventListener('beforeunload', (event) => {
     if (hasUnsavedEdits) event.preventDefault();
   });
@@ -89,7 +101,7 @@ function revealSelectedChip(chip) {
 
 document.querySelectorAll('[data-max-length]').forEach(addCounter);
 document.querySelectorAll('[data-suggestions-url]').forEach(addSuggestions);
-document.querySelectorAll('[data-edit-form]').forEach(warnAboutUnsavedEdits);
+document.querySelectorAll('[data-edit-form]').forEach(protectUnsavedEdits);
 document.querySelectorAll('[data-confirmation]').forEach(requireConfirmation);
 document.querySelectorAll('[data-max-bytes]').forEach(limitFileSize);
 document.querySelectorAll('[data-polling="True"]').forEach(startPolling);
