@@ -3,12 +3,11 @@ import type { TokenStore } from '@/services/tokenStore';
 
 import { isBrowser } from './runtime';
 
-const TOKEN_KEY = 'stubSessionToken';
+const TOKENS_KEY = 'stubSessionTokens';
 
 const stubTokenStore: TokenStore = {
-  readToken: async () => localStorage.getItem(TOKEN_KEY),
-  writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
-  deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+  readTokens: async () => localStorage.getItem(TOKENS_KEY),
+  writeTokens: async (serializedTokens) => localStorage.setItem(TOKENS_KEY, serializedTokens),
 };
 
 export const devTokenStore = isBrowser ? stubTokenStore : deviceTokenStore;

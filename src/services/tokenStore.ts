@@ -1,5 +1,5 @@
+/** Secure storage for one value: the serialized list of this phone's session tokens. */
 export interface TokenStore {
-  readToken: () => Promise<string | null>;
-  writeToken: (token: string) => Promise<void>;
-  deleteToken: () => Promise<void>;
+  readTokens: () => Promise<string | null>;
+  writeTokens: (serializedTokens: string) => Promise<void>;
 }

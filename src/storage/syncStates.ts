@@ -1,9 +1,38 @@
 import { z } from 'zod';
 
+import { zProvider } from '@/api/generated/zod.gen';
+
 import { createCollection } from './collection';
 
+const RECORD_KEY = 'account';
+
+const syncStateSchema = z.object({
+  provider: zProvider,
+  displayName: z.string(),
+  /** Names the session's entry in the token store. Null once the session has expired. */
+  tokenId: z.string().nullable(),
+  /** The `since` of the next pull. */
+  cursor: z.int(),
+});
+
+type SyncState = z.infer<typeof syncStateSchema>;
+
+/** Holds one record for an account, and none for a guest. */
 export const syncStates = createCollection({
   name: 'syncStates',
-  schema: z.object({ id: z.string() }),
-  getKey: (record) => record.id,
+  schema: syncStateSchema,
+  getKey: () => RECORD_KEY,
 });
+
+export function getSyncState(): SyncState | undefined {
+  return syncStates.getRecord(RECORD_KEY);
+}
+
+export function useAccountProvider(): SyncState['provider'] | undefined {
+  return syncStates.useRecords((records) => records.get(RECORD_KEY)?.provider);
+}
+
+export function updateSyncState(changes: Partial<SyncState>): void {
+  const syncState = getSyncState();
+  if (syncState) void syncStates.putRecords([{ ...syncState, ...changes }]);
+}

@@ -1,0 +1,1 @@
+export { NicknameSheet as default } from '@/features/account/NicknameSheet';

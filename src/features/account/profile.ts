@@ -1,0 +1,33 @@
+import { getAccount, updateAccount } from '@/api/generated/sdk.gen';
+import { type Session, useSession } from '@/api/session';
+import { updateSyncState } from '@/storage/syncStates';
+
+import { findOwnerSession, requireOwnerSession, sendAuthorizedRequest } from './authorizedRequest';
+
+function storeDisplayName(session: Session, displayName: string): void {
+  updateSyncState({ displayName });
+  useSession.setState({ session: { ...session, displayName } });
+}
+
+export async function renameAccount(displayName: string): Promise<void> {
+  const session = requireOwnerSession();
+  await sendAuthorizedRequest(
+    session,
+    (auth) => updateAccount({ auth, body: { displayName } }),
+    ({ data }) => storeDisplayName(session, data.displayName),
+  );
+}
+
+/** Fetches the nickname, which another phone or a moderator may have changed. */
+export async function refreshProfile(): Promise<void> {
+  const session = requireOwnerSession();
+  await sendAuthorizedRequest(
+    session,
+    (auth) => getAccount({ auth }),
+    ({ data }) => {
+      const wasRenamedMeanwhile = findOwnerSession() !== session;
+      if (wasRenamedMeanwhile || data.displayName === session.displayName) return;
+      storeDisplayName(session, data.displayName);
+    },
+  );
+}
