@@ -1,0 +1,108 @@
+import type { Random } from '../random';
+import {
+  type CameraPose,
+  getCloseUpPose,
+  getOverviewPose,
+  interpolatePose,
+  type Orbit,
+  type Viewport,
+} from './camera';
+import { type Character, type CharacterId, CHARACTERS } from './characters';
+import { getEaseFraction, interpolateValue, type Point3 } from './math';
+import { advanceStroll, createStroll, type Stroll, turnToHeading } from './stroll';
+
+const EASE_RATE_PER_SECOND = 8;
+
+export interface Actor {
+  character: Character;
+  stroll: Stroll;
+  /** Animation blend weights, from 0 to 1. */
+  walkWeight: number;
+  speakWeight: number;
+  /** The time since the character last began a greeting. */
+  greetingSeconds: number;
+}
+
+export interface ParkState {
+  timeSeconds: number;
+  actors: Actor[];
+  camera: CameraPose;
+}
+
+export interface ParkInput {
+  viewport: Viewport;
+  orbit: Orbit;
+  speakerId: CharacterId | null;
+}
+
+export function getActorCenter({ character, stroll }: Actor): Point3 {
+  return { ...stroll.position, y: stroll.position.y + character.height / 2 };
+}
+
+function getTargetPose(actors: Actor[], { viewport, orbit, speakerId }: ParkInput): CameraPose {
+  const speaker = actors.find(({ character }) => character.id === speakerId);
+  if (!speaker) return getOverviewPose(orbit, viewport);
+  const subject = { center: getActorCenter(speaker), height: speaker.character.height };
+  return getCloseUpPose(orbit, viewport, subject);
+}
+
+export function createParkState(input: ParkInput, random: Random): ParkState {
+  const actors = CHARACTERS.map((character) => ({
+    character,
+    stroll: createStroll(character, random),
+    walkWeight: 0,
+    speakWeight: 0,
+    greetingSeconds: Infinity,
+  }));
+  return { timeSeconds: 0, actors, camera: getTargetPose(actors, input) };
+}
+
+export function startGreeting(state: ParkState, speakerId: CharacterId): ParkState {
+  const actors = state.actors.map((actor) =>
+    actor.character.id === speakerId ? { ...actor, greetingSeconds: 0 } : actor,
+  );
+  return { ...state, actors };
+}
+
+export function advancePark(
+  state: ParkState,
+  input: ParkInput,
+  deltaSeconds: number,
+  random: Random,
+): ParkState {
+  const fraction = getEaseFraction(EASE_RATE_PER_SECOND, deltaSeconds);
+  const actors = state.actors.map((actor) => {
+    const isSpeaking = actor.character.id === input.speakerId;
+    const stroll = isSpeaking
+      ? turnToHeading(actor.stroll, input.orbit.yaw, deltaSeconds)
+      : advanceStroll(actor.stroll, actor.character, deltaSeconds, random);
+    const isWalking = !isSpeaking && stroll.destination !== null;
+    return {
+      ...actor,
+      stroll,
+      walkWeight: interpolateValue(actor.walkWeight, Number(isWalking), fraction),
+      speakWeight: interpolateValue(actor.speakWeight, Number(isSpeaking), fraction),
+      greetingSeconds: actor.greetingSeconds + deltaSeconds,
+    };
+  });
+  return {
+    timeSeconds: state.timeSeconds + deltaSeconds,
+    actors,
+    camera: interpolatePose(state.camera, getTargetPose(actors, input), fraction),
+  };
+}
+
+/** Applies `input` with no transition and no passage of time, for reduced motion. */
+export function snapPark(state: ParkState, input: ParkInput): ParkState {
+  const actors = state.actors.map((actor) => {
+    const isSpeaking = actor.character.id === input.speakerId;
+    const heading = isSpeaking ? input.orbit.yaw : actor.character.idleHeading;
+    return {
+      ...actor,
+      stroll: { ...actor.stroll, heading },
+      speakWeight: Number(isSpeaking),
+      greetingSeconds: Infinity,
+    };
+  });
+  return { ...state, actors, camera: getTargetPose(actors, input) };
+}

@@ -1,0 +1,83 @@
+import type { Random } from '../random';
+import type { Character } from './characters';
+import {
+  clampValue,
+  getAngleDifference,
+  interpolatePoint,
+  interpolateValue,
+  type Point3,
+} from './math';
+
+const WALK_UNITS_PER_SECOND = 0.5;
+const TURN_RADIANS_PER_SECOND = 4;
+const MIN_PAUSE_SECONDS = 2;
+const MAX_PAUSE_SECONDS = 6;
+
+export interface Stroll {
+  position: Point3;
+  heading: number;
+  /** Null during a pause. */
+  destination: Point3 | null;
+  pauseSeconds: number;
+}
+
+export function createStroll(character: Character, random: Random): Stroll {
+  return {
+    position: character.origin,
+    heading: character.idleHeading,
+    destination: null,
+    pauseSeconds: random() * MAX_PAUSE_SECONDS,
+  };
+}
+
+export function getGroundDistance(from: Point3, to: Point3): number {
+  return Math.hypot(to.x - from.x, to.z - from.z);
+}
+
+function getBearing(from: Point3, to: Point3): number {
+  return Math.atan2(to.x - from.x, to.z - from.z);
+}
+
+export function turnToHeading(stroll: Stroll, heading: number, deltaSeconds: number): Stroll {
+  const maxTurn = TURN_RADIANS_PER_SECOND * deltaSeconds;
+  const turn = clampValue(getAngleDifference(stroll.heading, heading), -maxTurn, maxTurn);
+  return { ...stroll, heading: stroll.heading + turn };
+}
+
+/** A point on the far half of the disc's edge. A disc is convex, so the route stays inside it. */
+function pickDestination(character: Character, position: Point3, random: Random): Point3 {
+  const { origin, strollRadius } = character;
+  const bearing = getBearing(position, origin) + (random() - 0.5) * Math.PI;
+  return {
+    x: origin.x + Math.sin(bearing) * strollRadius,
+    y: origin.y,
+    z: origin.z + Math.cos(bearing) * strollRadius,
+  };
+}
+
+export function advanceStroll(
+  stroll: Stroll,
+  character: Character,
+  deltaSeconds: number,
+  random: Random,
+): Stroll {
+  const { position, destination } = stroll;
+  if (!destination) {
+    const pauseSeconds = stroll.pauseSeconds - deltaSeconds;
+    if (pauseSeconds <= 0 && character.strollRadius > 0) {
+      return { ...stroll, destination: pickDestination(character, position, random) };
+    }
+    return { ...turnToHeading(stroll, character.idleHeading, deltaSeconds), pauseSeconds };
+  }
+
+  const stepLength = WALK_UNITS_PER_SECOND * deltaSeconds;
+  const distance = getGroundDistance(position, destination);
+  if (distance <= stepLength) {
+    const pauseSeconds = interpolateValue(MIN_PAUSE_SECONDS, MAX_PAUSE_SECONDS, random());
+    return { ...stroll, position: destination, destination: null, pauseSeconds };
+  }
+  return {
+    ...turnToHeading(stroll, getBearing(position, destination), deltaSeconds),
+    position: interpolatePoint(position, destination, stepLength / distance),
+  };
+}
