@@ -22,12 +22,20 @@ export function pickIndex(length: number, random: Random): number {
   return Math.floor(random() * length);
 }
 
+export function pickItem<Item>(items: readonly Item[], random: Random): Item | undefined {
+  return items[pickIndex(items.length, random)];
+}
+
+/** A lazy Fisher-Yates shuffle, for callers that take a few items of a long list. */
+export function* iterateShuffled<Item>(items: readonly Item[], random: Random): Generator<Item> {
+  const remaining = items.slice();
+  for (let count = remaining.length; count > 0; count -= 1) {
+    const index = pickIndex(count, random);
+    yield remaining[index] as Item;
+    remaining[index] = remaining[count - 1] as Item;
+  }
+}
+
 export function shuffleItems<Item>(items: readonly Item[], random: Random): Item[] {
-  const shuffled: Item[] = [];
-  items.forEach((item, index) => {
-    const targetIndex = pickIndex(index + 1, random);
-    shuffled.push(shuffled[targetIndex] ?? item);
-    shuffled[targetIndex] = item;
-  });
-  return shuffled;
+  return [...iterateShuffled(items, random)];
 }

@@ -15,8 +15,8 @@ import type { ColorName } from './palettes';
 import { usePalette } from './theme';
 
 const BURST_DURATION_MS = 2400;
-const PARTICLES_PER_COLOR = 9;
-const COLORS: ColorName[] = ['highlight', 'accent', 'nearHill', 'correctText'];
+const PARTICLES_PER_COLOR = 12;
+const COLORS: ColorName[] = ['highlight', 'accent', 'nearHill'];
 
 /** Distances are fractions of the parent's size. */
 interface Particle {

@@ -1,1 +1,47 @@
-export const crossword = {};
+export const crossword = {
+  title: 'Crossword',
+  description: 'A new board every time.',
+  wordRange: '5 to 8 idioms',
+  progress: '%{count} of %{total} words done',
+  across: 'Across %{number}',
+  down: 'Down %{number}',
+  previousClue: 'Previous clue',
+  nextClue: 'Next clue',
+  next: 'Next',
+  check: 'Check',
+  reveal: 'Reveal',
+  erase: 'Erase',
+  cell: {
+    position: 'Row %{row}, column %{col}',
+    empty: 'empty',
+  },
+  status: {
+    given: 'Given',
+    solved: 'Solved',
+    revealed: 'Revealed',
+    incorrect: 'Not quite',
+  },
+  checkResult: 'Solved: %{solvedCount}. To fix: %{incorrectCount}.',
+  typing: {
+    title: 'Type the idiom',
+    field: 'Four characters',
+    hint: 'Use a Zhuyin or pinyin keyboard set to Traditional Chinese.',
+    malformed: 'Enter exactly four Chinese characters.',
+    conflict: 'Character %{position} must be %{character}.',
+    submit: 'Fill in',
+  },
+  saved: {
+    delete: 'Delete saved board',
+    deleted: 'Saved board deleted',
+    trimmed: 'Only your last %{count} unfinished boards are kept, so the oldest was removed.',
+  },
+  hidden: {
+    title: 'This board is set aside',
+    message: 'Some of its idioms can’t be shown right now. Your progress is kept.',
+  },
+  newBoard: 'New board',
+  results: {
+    title: 'Board complete!',
+    message: 'You solved %{count} of %{total} idioms yourself.',
+  },
+};

@@ -1,4 +1,21 @@
 import type { practice as source } from '../en/practice';
 import type { Translation } from '../messages';
 
-export const practice: Translation<typeof source> = {};
+export const practice: Translation<typeof source> = {
+  subtitle: '把今天的成語記牢',
+  streak: '連續學習 %{count} 天',
+  position: '%{count} / %{total}',
+  resume: '繼續・已完成 %{count} / %{total}',
+  correct: '答對',
+  missed: '答錯',
+  reviewMisses: '複習 %{count} 個錯題',
+  noDictionary: {
+    title: '成語還沒下載好',
+    offline: '請先連上網路下載一次成語，之後離線也能練習。',
+    badge: '需要連線',
+  },
+  tooFewIdioms: {
+    title: '成語還不夠多',
+    message: '目前的成語還不夠出題，等收錄更多成語後再來看看。',
+  },
+};

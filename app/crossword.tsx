@@ -1,0 +1,1 @@
+export { CrosswordScreen as default } from '@/features/crossword/CrosswordScreen';

@@ -1,0 +1,1 @@
+export { WordInputSheet as default } from '@/features/crossword/WordInputSheet';

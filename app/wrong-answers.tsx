@@ -1,0 +1,1 @@
+export { WrongAnswerBookScreen as default } from '@/features/review/WrongAnswerBookScreen';
