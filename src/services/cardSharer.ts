@@ -1,3 +1,5 @@
+export const CARD_FILE_NAME = 'quebao.png';
+
 export interface SharedCard {
   /** A PNG as a data URI. */
   imageUri: string;

@@ -1,4 +1,4 @@
-import { isRefusal } from '@/api/errors';
+import { getErrorStatus, isRefusal } from '@/api/errors';
 import { splitIntoChunks } from '@/core/arrays';
 
 import { flushRows } from './rowWriter';
@@ -6,6 +6,8 @@ import { getWriteKey, type QueuedWrite, queuedWrites, type WriteKind } from './w
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
+/** For each kind. More than one, so that a request which hangs does not block the queue. */
+const MAX_CONCURRENT_REQUESTS = 3;
 
 export interface WriteSender {
   kind: WriteKind;
@@ -24,6 +26,14 @@ export interface WriteQueueRunner {
   stop: () => void;
 }
 
+/** Writes that share a request and a backoff. */
+interface Batch {
+  writes: QueuedWrite[];
+  failureCount: number;
+}
+
+type Timer = ReturnType<typeof setTimeout>;
+
 export function startWriteQueue(senders: readonly WriteSender[]): WriteQueueRunner {
   const runners = senders.map(startSender);
   return {
@@ -37,64 +47,108 @@ function isStillQueued(write: QueuedWrite): boolean {
   return queuedWrites.getRecord(getWriteKey(write)) === write;
 }
 
+/** One bad record fails its whole batch; repeated bisection separates it from the others. */
+function bisectBatch({ writes, failureCount }: Batch): Batch[] {
+  const halves = splitIntoChunks(writes, Math.ceil(writes.length / 2));
+  return halves.map((half) => ({ writes: half, failureCount }));
+}
+
 function startSender(sender: WriteSender): WriteQueueRunner {
-  let backoffs = new WeakMap<QueuedWrite, { delayMs: number; dueAt: number }>();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let isSending = false;
+  const batchedWrites = new WeakSet<QueuedWrite>();
+  const dueBatches: Batch[] = [];
+  const retryTimers = new Map<Batch, Timer>();
+  const inFlightKeys = new Set<string>();
+  let requestCount = 0;
+  let sendTimer: Timer | undefined;
   let isStopped = false;
 
-  const getDueTime = (write: QueuedWrite): number => backoffs.get(write)?.dueAt ?? 0;
-  const listWrites = (): QueuedWrite[] =>
-    queuedWrites.listRecords().filter((write) => write.kind === sender.kind);
+  const canSend = (): boolean => !isStopped && sender.canSend();
 
+  // Deferred, because a write can be queued before its record is stored, within one tick.
   function scheduleSend(): void {
-    clearTimeout(timer);
-    if (isSending || isStopped || !sender.canSend()) return;
-    const dueAt = listWrites().reduce((time, write) => Math.min(time, getDueTime(write)), Infinity);
-    if (dueAt !== Infinity) timer = setTimeout(sendDueWrites, Math.max(0, dueAt - Date.now()));
+    clearTimeout(sendTimer);
+    if (!isStopped) sendTimer = setTimeout(startRequests, 0);
   }
 
-  async function sendDueWrites(): Promise<void> {
-    isSending = true;
-    const dueWrites = listWrites().filter((write) => getDueTime(write) <= Date.now());
-    await flushRows();
-    for (const chunk of splitIntoChunks(dueWrites, sender.batchSize)) {
-      const batch = chunk.filter(isStillQueued);
-      if (batch.length > 0 && !isStopped && sender.canSend()) await sendBatch(batch);
+  function startRequests(): void {
+    while (canSend() && requestCount < MAX_CONCURRENT_REQUESTS) {
+      const batch = takeNewBatch() ?? dueBatches.shift();
+      if (!batch) return;
+      void runRequest(batch);
     }
-    isSending = false;
-    scheduleSend();
   }
 
-  async function sendBatch(batch: QueuedWrite[]): Promise<void> {
-    const recordKeys = batch.map((write) => write.recordKey);
+  // A record that is in flight waits, so that its older version cannot arrive last.
+  function takeNewBatch(): Batch | undefined {
+    const writes = queuedWrites
+      .listRecords()
+      .filter((write) => write.kind === sender.kind)
+      .filter((write) => !batchedWrites.has(write) && !inFlightKeys.has(write.recordKey))
+      .slice(0, sender.batchSize);
+    writes.forEach((write) => batchedWrites.add(write));
+    return writes.length > 0 ? { writes, failureCount: 0 } : undefined;
+  }
+
+  async function runRequest(batch: Batch): Promise<void> {
+    const writes = batch.writes.filter(isStillQueued);
+    requestCount += 1;
+    writes.forEach((write) => inFlightKeys.add(write.recordKey));
+    try {
+      await flushRows();
+      if (canSend()) await sendBatch({ ...batch, writes: writes.filter(isStillQueued) });
+      else dueBatches.push(batch);
+    } finally {
+      requestCount -= 1;
+      writes.forEach((write) => inFlightKeys.delete(write.recordKey));
+      scheduleSend();
+    }
+  }
+
+  async function sendBatch(batch: Batch): Promise<void> {
+    const { writes } = batch;
+    if (writes.length === 0) return;
+    const recordKeys = writes.map((write) => write.recordKey);
     try {
       await sender.sendRecords(recordKeys);
     } catch (error) {
-      if (!isRefusal(error)) return batch.forEach(extendBackoff);
-      if (batch.some(isStillQueued)) sender.reportRefusal(recordKeys, error);
+      if (isStopped || !writes.some(isStillQueued)) return;
+      if (!isRefusal(error) || writes.length > 1) return requeueBatch(batch, error);
+      sender.reportRefusal(recordKeys, error);
     }
-    await queuedWrites.deleteRecords(batch.filter(isStillQueued).map(getWriteKey));
+    await queuedWrites.deleteRecords(writes.filter(isStillQueued).map(getWriteKey));
   }
 
-  function extendBackoff(write: QueuedWrite): void {
-    const previousDelayMs = backoffs.get(write)?.delayMs;
-    const delayMs = previousDelayMs
-      ? Math.min(2 * previousDelayMs, MAX_RETRY_DELAY_MS)
-      : FIRST_RETRY_DELAY_MS;
-    backoffs.set(write, { delayMs, dueAt: Date.now() + delayMs });
+  function requeueBatch(batch: Batch, error: unknown): void {
+    if (isRefusal(error)) dueBatches.push(...bisectBatch(batch));
+    // A record can cause a 500. The other failures are outages, which more requests would worsen.
+    else if (getErrorStatus(error) === 500) bisectBatch(batch).forEach(scheduleRetry);
+    else scheduleRetry(batch);
+  }
+
+  // A timer, not a due time: the user can set the phone's clock back.
+  function scheduleRetry(batch: Batch): void {
+    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** batch.failureCount, MAX_RETRY_DELAY_MS);
+    const timer = setTimeout(() => endBackoff(batch, batch.failureCount + 1), delayMs);
+    retryTimers.set(batch, timer);
+  }
+
+  function endBackoff(batch: Batch, failureCount: number): void {
+    clearTimeout(retryTimers.get(batch));
+    retryTimers.delete(batch);
+    dueBatches.push({ ...batch, failureCount });
+    startRequests();
   }
 
   const unsubscribe = queuedWrites.useRecords.subscribe(scheduleSend);
   scheduleSend();
   return {
     retryNow() {
-      backoffs = new WeakMap();
+      for (const batch of retryTimers.keys()) endBackoff(batch, 0);
       scheduleSend();
     },
     stop() {
       isStopped = true;
-      clearTimeout(timer);
+      for (const timer of [sendTimer, ...retryTimers.values()]) clearTimeout(timer);
       unsubscribe();
     },
   };

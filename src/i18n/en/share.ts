@@ -1,1 +1,23 @@
-export const share = {};
+export const share = {
+  title: 'Share this card',
+  sides: 'Sides to share',
+  bothSides: 'Both',
+  imageOnly: 'Image only',
+  copyLink: 'Copy link',
+  linkCopied: 'Link copied',
+  copyFailed: 'The link couldn’t be copied.',
+  failed: 'The card couldn’t be shared.',
+  messageLabel: 'Sent with the image',
+  messageIdiom: '%{tone}: %{idiom} (%{pinyin})',
+  source: 'Source: %{source}',
+  scanHint: 'Scan to read the original',
+  readingCredit: 'Readings: %{dictionaries}',
+  readingAndMeaningCredit: 'Readings and meanings: %{dictionaries}',
+  menu: {
+    title: 'This story',
+    shareHint: 'An image with the source link',
+    favorite: 'Favorite an idiom',
+    favoriteIdiom: 'Favorite %{idiom}',
+    reportHint: 'Tell us what’s wrong with this card',
+  },
+};

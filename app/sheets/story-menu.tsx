@@ -1,0 +1,1 @@
+export { StoryMenuSheet as default } from '@/features/share/StoryMenuSheet';
