@@ -2,10 +2,13 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
 
-import { mirrorDocumentLanguage } from './browser';
+import { hideInputOutlines, mirrorDocumentLanguage } from './browser';
 import { isBrowser } from './runtime';
 import { devServices } from './services';
 
-if (isBrowser) mirrorDocumentLanguage();
+if (isBrowser) {
+  hideInputOutlines();
+  mirrorDocumentLanguage();
+}
 
 registerRootComponent(() => <App services={devServices} />);
