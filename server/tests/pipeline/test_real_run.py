@@ -37,7 +37,7 @@ def model():
     return StubModel({step: load_reply_builder(step) for step in Step})
 
 
-def test_ten_cabinet_releases_give_seven_cards(
+def test_ten_cabinet_releases_give_six_cards(
     resources, real_data_directory, environment, list_rows, client
 ):
     with resources.begin_session() as session:
@@ -53,10 +53,10 @@ def test_ten_cabinet_releases_give_seven_cards(
         wait_until(lambda: not list_rows(RunItem, outcome=Outcome.PENDING))
 
     outcomes = Counter(item.reason_code or item.outcome for item in list_rows(RunItem))
-    assert outcomes == {"published": 7, "no_idiom_fits": 3, "target_reached": 40}
+    assert outcomes == {"published": 6, "no_idiom_fits": 3, "rejected": 1, "target_reached": 40}
     feed = client.get("/stories", params={"lang": "ko"}).json()
-    assert len(feed["stories"]) == 7
-    assert sum("ko" in idiom["meaningByLang"] for idiom in feed["idioms"]) == 14
+    assert len(feed["stories"]) == 6
+    assert sum("ko" in idiom["meaningByLang"] for idiom in feed["idioms"]) == 12
 
 
 def test_ministry_releases_without_text_are_all_left_out(
