@@ -83,14 +83,10 @@ function ConnectionBanner(): ReactNode {
 function DayHeading({ date }: { date: string }): ReactNode {
   const translate = useTranslate();
   const language = useLanguage();
-  const today = useToday();
-  const relativeNames = {
-    [today]: translate('news.today'),
-    [shiftIsoDate(today, -1)]: translate('news.yesterday'),
-  };
+  const isYesterday = date === shiftIsoDate(useToday(), -1);
   return (
     <Text role="heading" variant="label" color="textMuted" style={[styles.item, styles.dayHeading]}>
-      {relativeNames[date] ?? formatDay(date, language)}
+      {isYesterday ? translate('news.yesterday') : formatDay(date, language)}
     </Text>
   );
 }

@@ -10,7 +10,6 @@ export const news = {
   showList: 'Show as a list',
   showCards: 'Show as cards',
   search: 'Search idioms',
-  today: 'Today',
   yesterday: 'Yesterday',
   card: {
     more: 'More actions',

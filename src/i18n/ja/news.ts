@@ -13,7 +13,6 @@ export const news: Translation<typeof source> = {
   showList: 'リストで表示',
   showCards: 'カードで表示',
   search: '成語を検索',
-  today: '今日',
   yesterday: '昨日',
   card: {
     more: 'その他の操作',

@@ -13,7 +13,6 @@ export const news: Translation<typeof source> = {
   showList: '목록으로 보기',
   showCards: '카드로 보기',
   search: '성어 검색',
-  today: '오늘',
   yesterday: '어제',
   card: {
     more: '더 보기',

@@ -13,7 +13,6 @@ export const news: Translation<typeof source> = {
   showList: '改用列表顯示',
   showCards: '改用卡片顯示',
   search: '查成語',
-  today: '今天',
   yesterday: '昨天',
   card: {
     more: '更多動作',
