@@ -13,6 +13,8 @@ const syncStateSchema = z.object({
   tokenId: z.string().nullable(),
   /** The `since` of the next pull. */
   cursor: z.int(),
+  /** True while a deletion request has had no answer. A 401 then means that it succeeded. */
+  isDeletionPending: z.boolean().optional(),
 });
 
 type SyncState = z.infer<typeof syncStateSchema>;
@@ -28,8 +30,10 @@ export function getSyncState(): SyncState | undefined {
   return syncStates.getRecord(RECORD_KEY);
 }
 
-export function useAccountProvider(): SyncState['provider'] | undefined {
-  return syncStates.useRecords((records) => records.get(RECORD_KEY)?.provider);
+export function useSyncStateField<Field extends keyof SyncState>(
+  field: Field,
+): SyncState[Field] | undefined {
+  return syncStates.useRecords((records) => records.get(RECORD_KEY)?.[field]);
 }
 
 export function updateSyncState(changes: Partial<SyncState>): void {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import { getOwnerId } from '@/storage/owner';
 
@@ -9,11 +10,13 @@ import { buildErrorReply, CAPTIVE_PORTAL_REPLY } from '../server/http';
 import { server } from '../server/server';
 import {
   dumpStorage,
+  expireSession,
   listNotes,
   replaceHandler,
   returnToForeground,
   saveNote,
   signIn,
+  waitForSync,
 } from './steps';
 
 beforeEach(async () => {
@@ -125,5 +128,56 @@ describe('deletion', () => {
     await pressControl('radio', /^Keep it/);
 
     expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  });
+
+  it('erases nothing when the session had already expired', async () => {
+    server.accounts.accountsByToken.clear();
+
+    await deleteAccount(/^Erase it too/);
+
+    await screen.findAllByText('Your sign-in has expired');
+    expect(listNotes()).toEqual(['private']);
+  });
+
+  it('does not take a later expiry for the success of a failed request', async () => {
+    await setOnline(false);
+    await deleteAccount(/^Keep it/);
+    await pressButton('Cancel');
+    await setOnline(true);
+    await waitForSync();
+
+    await expireSession();
+
+    expect(screen.queryByText('Your account has been deleted')).toBeNull();
+  });
+
+  describe('whose answer is lost', () => {
+    beforeEach(async () => {
+      const handler = server.handlers['DELETE /account'];
+      const restoreHandler = replaceHandler('DELETE /account', async (request) => {
+        await handler(request);
+        throw new AxiosError('timeout', 'ECONNABORTED');
+      });
+      await deleteAccount(/^Keep it/);
+      await screen.findByText(/^The deletion couldn’t be confirmed/);
+      restoreHandler();
+    });
+
+    it('is finished by the retry', async () => {
+      await pressButton('Try again');
+
+      await screen.findByRole('button', { name: /^Sign in, / });
+      expect(listNotes()).toEqual(['private']);
+    });
+
+    it('can be finished after a restart', async () => {
+      await restartApp('/settings');
+
+      await pressButton(/^Finish deleting/);
+      await pressButton('Done');
+
+      await screen.findByRole('button', { name: /^Sign in, / });
+      expect(listNotes()).toEqual(['private']);
+    });
   });
 });

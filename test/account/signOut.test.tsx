@@ -6,6 +6,7 @@ import { learnDays, recordLearnEvent } from '@/storage/learnDays';
 import { buildFavorite } from '../builders';
 import { accountFakes } from '../fakes/accountServices';
 import { setOnline } from '../fakes/device';
+import { pressButton } from '../interactions';
 import { renderApp, restartApp } from '../renderApp';
 import { CAPTIVE_PORTAL_REPLY } from '../server/http';
 import { server } from '../server/server';
@@ -146,7 +147,9 @@ describe('a 401', () => {
   it('clears the session and offers to sign in again', async () => {
     await expireSession();
 
-    expect(screen.getByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
+    await pressButton('Sign in again');
+
+    expect(await screen.findByText(/^Use the same Google account/)).toBeOnTheScreen();
   });
 
   it('leaves the records on screen, also after a restart', async () => {

@@ -175,7 +175,7 @@ describe('the socket', () => {
 
     await act(async () => socket.close(4401));
 
-    expect(await screen.findByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
+    expect(await screen.findByText('Your sign-in has expired')).toBeOnTheScreen();
   });
 
   it.each([

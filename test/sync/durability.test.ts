@@ -1,9 +1,10 @@
 // These tests run without screens or the write queue, so every storage write is the merge's own.
 import { useSession } from '@/api/session';
+import { deleteAccountAndSignOut } from '@/features/account/deletion';
 import { restoreSession } from '@/features/account/restoreSession';
 import { revokeUnusedTokens } from '@/features/account/sessionTokens';
 import { signIn } from '@/features/account/signIn';
-import { deleteAccountAndSignOut, signOut } from '@/features/account/signOut';
+import { signOut } from '@/features/account/signOut';
 import { editFavorite } from '@/storage/favorites';
 import { recordLearnEvent } from '@/storage/learnDays';
 import { getOwnerId, getOwnerPrefix, isGuestId } from '@/storage/owner';
@@ -173,14 +174,27 @@ it('moves each of the guest’s rows to the account, a queued report among them'
   expect(listOwnerRowNames()).toEqual(expect.arrayContaining(guestRowNames));
 });
 
-it('finishes erasing a deleted account’s rows at the next launch', async () => {
-  await signInAs('alice');
-  await saveNote('a', 'private');
+describe('an account deletion', () => {
+  const eraseAccount = () =>
+    deleteAccountAndSignOut(accountFakes.tokenStore, { keepsLocalData: false });
 
-  await killAfterWrites(1, () =>
-    deleteAccountAndSignOut(accountFakes.tokenStore, { keepsLocalData: false }),
-  );
+  beforeEach(async () => {
+    await signInAs('alice');
+    await saveNote('a', 'private');
+  });
 
-  expect(isGuestId(getOwnerId())).toBe(true);
-  expect(dumpStorage()).not.toContain('private');
+  it('can be finished after a kill that followed the request', async () => {
+    await killAfterWrites(1, eraseAccount);
+
+    await eraseAccount();
+
+    expect(dumpStorage()).not.toContain('private');
+  });
+
+  it('is finished by the next launch after a kill that followed the owner switch', async () => {
+    await killAfterWrites(2, eraseAccount);
+
+    expect(isGuestId(getOwnerId())).toBe(true);
+    expect(dumpStorage()).not.toContain('private');
+  });
 });

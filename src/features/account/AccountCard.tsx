@@ -12,9 +12,10 @@ import { MagpieAvatar } from '@/ui/mascots/MagpieAvatar';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
-import { openNicknameSheet, openSignInSheet } from './accountNavigation';
+import { openNicknameSheet, openSignedOutSheet } from './accountNavigation';
 import { Avatar } from './Avatar';
 import { DiscardedNoteLinks } from './DiscardedNoteLinks';
+import { NicknameText } from './NicknameText';
 import { useProviderName, useSignedOutReason } from './useAccountState';
 
 export function AccountCard(): ReactNode {
@@ -41,7 +42,7 @@ function SignInCard(): ReactNode {
           <Text color="textMuted">{translate(`account.${reason}.message`)}</Text>
         </View>
       </View>
-      <Button label={translate(`account.${reason}.action`)} onPress={openSignInSheet} />
+      <Button label={translate(`account.${reason}.action`)} onPress={openSignedOutSheet} />
     </Card>
   );
 }
@@ -53,7 +54,7 @@ function ProfileCard({ displayName }: { displayName: string }): ReactNode {
     <Card style={styles.row}>
       <Avatar displayName={displayName} size={56} />
       <View style={layout.fill}>
-        <Text variant="title">{displayName}</Text>
+        <NicknameText variant="title">{displayName}</NicknameText>
         {provider !== undefined && (
           <Text variant="caption" color="textMuted">
             {translate('account.signedInWith', { provider })}

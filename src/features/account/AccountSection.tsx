@@ -10,7 +10,7 @@ import { useTranslate } from '@/i18n/translate';
 import { LinkRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 
-import { openNicknameSheet, openSignInSheet } from './accountNavigation';
+import { openDeleteAccountSheet, openNicknameSheet, openSignedOutSheet } from './accountNavigation';
 import { useProviderName, useSignedOutReason } from './useAccountState';
 
 export function AccountSection(): ReactNode {
@@ -33,10 +33,10 @@ export function AccountSection(): ReactNode {
           tint={reason === 'guest' ? 'primary' : 'incorrect'}
           title={translate(`account.${reason}.action`)}
           description={translate(`account.${reason}.title`)}
-          onPress={openSignInSheet}
+          onPress={openSignedOutSheet}
         />
       )}
-      {reason !== 'guest' && (
+      {(session || reason === 'expired') && (
         <LinkRow
           icon={LogOut}
           title={translate('account.signOut.action')}
@@ -49,7 +49,7 @@ export function AccountSection(): ReactNode {
           icon={UserRoundX}
           tint="positive"
           title={translate('account.deletion.action')}
-          onPress={() => router.navigate('/sheets/delete-account')}
+          onPress={openDeleteAccountSheet}
         />
       )}
     </Section>

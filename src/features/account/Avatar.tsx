@@ -3,9 +3,10 @@ import { View } from 'react-native';
 
 import { TINTS } from '@/ui/Badge';
 import { layout } from '@/ui/layout';
-import { Text } from '@/ui/Text';
 import { DEFAULT_THEME } from '@/ui/theme';
 import { radius } from '@/ui/tokens';
+
+import { NicknameText } from './NicknameText';
 
 const AVATAR_TINTS = [TINTS.primary, TINTS.positive, TINTS.correct, TINTS.incorrect];
 // A person has the same color in every theme, light enough to stand out on any header.
@@ -22,13 +23,12 @@ export function Avatar({ displayName, size }: { displayName: string; size: numbe
       aria-hidden
       style={[layout.center, circleStyle, { backgroundColor: palette[tint.background] }]}
     >
-      <Text
-        variant="heading"
+      <NicknameText
         allowFontScaling={false}
         style={{ color: palette[tint.foreground], fontSize: size * 0.42, lineHeight: size * 0.6 }}
       >
         {characters[0]?.toUpperCase()}
-      </Text>
+      </NicknameText>
     </View>
   );
 }

@@ -16,7 +16,8 @@ import { radius, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
 import { ConfirmationButtons } from './ConfirmationButtons';
-import { deleteAccountAndSignOut } from './signOut';
+import { deleteAccountAndSignOut } from './deletion';
+import { useSignedOutReason } from './useAccountState';
 import { useCloseSheetWhen } from './useCloseSheetWhen';
 import { useSheetAction } from './useSheetAction';
 
@@ -28,25 +29,27 @@ export function DeleteAccountSheet(): ReactNode {
   const { tokenStore } = useServices();
   const [selectedOption, setSelectedOption] = useState<(typeof LOCAL_DATA_OPTIONS)[number]>('keep');
   const { isBusy, runAction, dismissFailure } = useSheetAction('account.deletion.failed');
-  useCloseSheetWhen(useSession(({ session }) => session === null));
+  const hasSession = useSession(({ session }) => session !== null);
+  const isDeleted = useSignedOutReason() === 'deleted' && !hasSession;
+  useCloseSheetWhen(!hasSession && !isDeleted);
 
   async function confirmDeletion(): Promise<void> {
     await deleteAccountAndSignOut(tokenStore, { keepsLocalData: selectedOption === 'keep' });
-    showToast({ message: translate('account.deletion.done') });
+    showToast({ message: translate('account.deleted.title') });
   }
 
   return (
     <Sheet
-      title={translate('account.deletion.title')}
+      title={translate(isDeleted ? 'account.deleted.title' : 'account.deletion.title')}
       footer={
         <ConfirmationButtons
-          label={translate('account.deletion.confirm')}
+          label={translate(isDeleted ? 'common.done' : 'account.deletion.confirm')}
           isBusy={isBusy}
           onPress={() => void runAction(confirmDeletion)}
         />
       }
     >
-      <Text>{translate('account.deletion.message')}</Text>
+      {!isDeleted && <Text>{translate('account.deletion.message')}</Text>}
       <View
         role="radiogroup"
         aria-label={translate('account.deletion.question')}

@@ -2,10 +2,10 @@ import { getErrorCode } from '@/api/errors';
 import { type Session, useSession } from '@/api/session';
 import { translateMessage } from '@/i18n/translate';
 import { getOwnerId } from '@/storage/owner';
-import { updateSyncState } from '@/storage/syncStates';
+import { getSyncState, updateSyncState } from '@/storage/syncStates';
 import { showToast } from '@/ui/toast';
 
-import { openSignInSheet } from './accountNavigation';
+import { openSignedOutSheet } from './accountNavigation';
 
 /** Returns the session if it belongs to the owner whose records are in memory. */
 export function findOwnerSession(): Session | undefined {
@@ -32,10 +32,11 @@ export function expireSession(session: Session): void {
   if (!isCurrentSession(session)) return;
   useSession.setState({ session: null });
   updateSyncState({ tokenId: null });
+  const reason = getSyncState()?.isDeletionPending ? 'deleted' : 'expired';
   showToast({
     kind: 'warning',
-    message: translateMessage('account.expired.title'),
-    action: { label: translateMessage('account.guest.action'), onPress: openSignInSheet },
+    message: translateMessage(`account.${reason}.title`),
+    action: { label: translateMessage(`account.${reason}.action`), onPress: openSignedOutSheet },
   });
 }
 

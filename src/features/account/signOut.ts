@@ -1,10 +1,8 @@
-import { deleteAccount } from '@/api/generated/sdk.gen';
 import { useSession } from '@/api/session';
 import { captureOwnerRecords } from '@/features/sync/rekeying';
 import type { TokenStore } from '@/services/tokenStore';
 import { createGuestId, prepareOwnerSwitch } from '@/storage/ownerSwitch';
 
-import { assertNoContent, requireOwnerSession, sendAuthorizedRequest } from './authorizedRequest';
 import { revokeUnusedTokens } from './sessionTokens';
 
 /** Starts an empty guest. The account's records and unsent writes stay under its id. */
@@ -12,16 +10,7 @@ export function signOut(tokenStore: TokenStore): Promise<void> {
   return switchToGuest(tokenStore, { copiesRecords: false, deletesPreviousOwner: false });
 }
 
-export async function deleteAccountAndSignOut(
-  tokenStore: TokenStore,
-  { keepsLocalData }: { keepsLocalData: boolean },
-): Promise<void> {
-  const session = requireOwnerSession();
-  await sendAuthorizedRequest(session, (auth) => deleteAccount({ auth }), assertNoContent);
-  await switchToGuest(tokenStore, { copiesRecords: keepsLocalData, deletesPreviousOwner: true });
-}
-
-async function switchToGuest(
+export async function switchToGuest(
   tokenStore: TokenStore,
   options: { copiesRecords: boolean; deletesPreviousOwner: boolean },
 ): Promise<void> {

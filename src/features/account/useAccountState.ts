@@ -1,11 +1,14 @@
 import { useTranslate } from '@/i18n/translate';
 import { isGuestId, useOwner } from '@/storage/owner';
-import { useAccountProvider } from '@/storage/syncStates';
+import { useSyncStateField } from '@/storage/syncStates';
 import { queuedWrites } from '@/storage/writeQueue';
 
 /** Says why there is no session. It has no meaning while there is one. */
-export function useSignedOutReason(): 'guest' | 'expired' {
-  return useOwner(({ ownerId }) => (isGuestId(ownerId) ? 'guest' : 'expired'));
+export function useSignedOutReason(): 'guest' | 'expired' | 'deleted' {
+  const isGuest = useOwner(({ ownerId }) => isGuestId(ownerId));
+  const isDeletionPending = useSyncStateField('isDeletionPending');
+  if (isGuest) return 'guest';
+  return isDeletionPending ? 'deleted' : 'expired';
 }
 
 /** Counts the favorites and wrong items that the server has yet to receive. */
@@ -19,6 +22,6 @@ export function useUnsentChangeCount(): number {
 /** Names the provider of the account on screen, also after its session has expired. */
 export function useProviderName(): string | undefined {
   const translate = useTranslate();
-  const provider = useAccountProvider();
+  const provider = useSyncStateField('provider');
   return provider && translate(`account.providers.${provider}`);
 }

@@ -5,7 +5,7 @@ import { useIsOnline } from '@/api/connectivity';
 import type { LeaderboardRange } from '@/api/generated/types.gen';
 import { zLeaderboardRange } from '@/api/generated/zod.gen';
 import { type Session, useSession } from '@/api/session';
-import { openSignInSheet } from '@/features/account/accountNavigation';
+import { openSignedOutSheet } from '@/features/account/accountNavigation';
 import { useSignedOutReason } from '@/features/account/useAccountState';
 import { GoToNewsButton } from '@/features/news/GoToNewsButton';
 import { getErrorMessageKey } from '@/i18n/errors';
@@ -53,7 +53,7 @@ function SignInPrompt(): ReactNode {
       title={translate('leaderboard.signIn.title')}
       message={translate('leaderboard.signIn.message')}
     >
-      <Button label={translate(`account.${reason}.action`)} onPress={openSignInSheet} />
+      <Button label={translate(`account.${reason}.action`)} onPress={openSignedOutSheet} />
     </EmptyState>
   );
 }

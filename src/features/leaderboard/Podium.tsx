@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { LeaderboardEntry } from '@/api/generated/types.gen';
 import { Avatar } from '@/features/account/Avatar';
+import { NicknameText } from '@/features/account/NicknameText';
 import { useTranslate } from '@/i18n/translate';
 import { Icon } from '@/ui/Icon';
 import { Text, type TextProps } from '@/ui/Text';
@@ -15,6 +16,7 @@ import { describeEntry } from './entryLabel';
 export const PODIUM_SIZE = 3;
 const ENTRY_INDEXES_LEFT_TO_RIGHT = [1, 0, 2];
 const AVATAR_SIZE = 52;
+const PODIUM_HEIGHT = 223;
 const TOP_STEP_HEIGHT = 92;
 const STEP_HEIGHT_DIFFERENCE = 15;
 
@@ -55,14 +57,19 @@ function OccupiedStep({ entry }: { entry: LeaderboardEntry }): ReactNode {
     >
       {entry.rank === 1 && <Icon icon={Crown} color="highlight" isFilled />}
       <Avatar displayName={entry.displayName} size={AVATAR_SIZE} />
-      <StepText color={entry.isMe ? 'highlight' : 'onPrimary'} style={styles.name}>
+      <NicknameText
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        color={entry.isMe ? 'highlight' : 'onPrimary'}
+        style={styles.name}
+      >
         {entry.isMe ? translate('leaderboard.you') : entry.displayName}
-      </StepText>
+      </NicknameText>
       <View style={[styles.step, { minHeight: getStepHeight(entry.rank) }]}>
         <StepText variant="title" language="en" color="highlight">
           {entry.rank}
         </StepText>
-        <StepText variant="label" color="onPrimaryMuted" numberOfLines={2}>
+        <StepText variant="label" color="onPrimaryMuted">
           {translate('common.idiomCount', { count: entry.learnedCount })}
         </StepText>
       </View>
@@ -71,15 +78,7 @@ function OccupiedStep({ entry }: { entry: LeaderboardEntry }): ReactNode {
 }
 
 function StepText(props: TextProps): ReactNode {
-  return (
-    <Text
-      variant="bodyBold"
-      align="center"
-      numberOfLines={1}
-      maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-      {...props}
-    />
-  );
+  return <Text align="center" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} {...props} />;
 }
 
 const useStyles = createStyles((palette) => ({
@@ -87,7 +86,7 @@ const useStyles = createStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: spacing.sm,
-    minHeight: 223,
+    minHeight: PODIUM_HEIGHT,
     paddingTop: radius.header,
     paddingHorizontal: spacing.xxl,
     borderBottomLeftRadius: radius.header,

@@ -27,7 +27,7 @@ interface RankListProps {
 export function RankList({ leaderboard, range, staleMessage }: RankListProps): ReactNode {
   const translate = useTranslate();
   const paddingBottom = useBottomPadding();
-  const { entries, me, participantCount } = leaderboard;
+  const { entries, participantCount } = leaderboard;
   return (
     <>
       <ScrollView key={range} style={styles.scrollView}>
@@ -47,7 +47,7 @@ export function RankList({ leaderboard, range, staleMessage }: RankListProps): R
         </View>
       </ScrollView>
       <View style={[styles.footer, { paddingBottom }]}>
-        <OwnRankRow ownRank={me} />
+        <OwnRankRow leaderboard={leaderboard} />
       </View>
     </>
   );
@@ -77,9 +77,10 @@ export function RankListSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   scrollView: { marginTop: -radius.header },
-  body: { gap: spacing.md, padding: spacing.lg },
+  body: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.lg + radius.option },
   rows: { gap: 0, padding: spacing.sm },
-  footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
+  // The list scrolls under the round corners of the user's own row.
+  footer: { marginTop: -radius.option, paddingHorizontal: spacing.lg },
   skeletonRow: {
     flexDirection: 'row',
     alignItems: 'center',

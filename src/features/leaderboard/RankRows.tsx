@@ -2,9 +2,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { LeaderboardEntry, OwnRank } from '@/api/generated/types.gen';
+import type { Leaderboard, LeaderboardEntry, OwnRank } from '@/api/generated/types.gen';
+import { countIdiomsToNextRank } from '@/core/scores';
 import { openNicknameSheet } from '@/features/account/accountNavigation';
 import { Avatar } from '@/features/account/Avatar';
+import { NicknameText } from '@/features/account/NicknameText';
 import { useTranslate } from '@/i18n/translate';
 import { Icon } from '@/ui/Icon';
 import { layout } from '@/ui/layout';
@@ -30,18 +32,21 @@ export function RankRow({ entry }: { entry: LeaderboardEntry }): ReactNode {
       style={[styles.row, entry.isMe && styles.highlighted]}
     >
       <RankCells entry={entry}>
-        <Text variant="bodyBold" numberOfLines={2}>
-          {entry.displayName}
-        </Text>
+        <NicknameText numberOfLines={2}>{entry.displayName}</NicknameText>
       </RankCells>
     </View>
   );
 }
 
 /** The user's own rank, which stays in view under the list and leads to the nickname sheet. */
-export function OwnRankRow({ ownRank }: { ownRank: OwnRank }): ReactNode {
+export function OwnRankRow({ leaderboard }: { leaderboard: Leaderboard }): ReactNode {
   const styles = useStyles();
   const translate = useTranslate();
+  const ownRank = leaderboard.me;
+  const count = countIdiomsToNextRank(leaderboard);
+  const rankedCaption = count
+    ? translate('leaderboard.nextRank', { count })
+    : translate('leaderboard.you');
   const description = describeEntry({ ...ownRank, isMe: true }, translate);
   useAnnouncement(description);
   return (
@@ -52,18 +57,17 @@ export function OwnRankRow({ ownRank }: { ownRank: OwnRank }): ReactNode {
     >
       <RankCells entry={ownRank}>
         <View style={layout.row}>
-          <Text
-            variant="bodyBold"
+          <NicknameText
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
             style={layout.shrink}
           >
             {ownRank.displayName}
-          </Text>
+          </NicknameText>
           <Icon icon={Pencil} color="link" size={14} />
         </View>
         <Text variant="label" color="link" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
-          {translate(ownRank.rank === null ? 'leaderboard.unranked' : 'leaderboard.you')}
+          {ownRank.rank === null ? description : rankedCaption}
         </Text>
       </RankCells>
     </Touchable>

@@ -22,6 +22,11 @@ export const account = {
     message: 'Your notes are still here. Sign in again to keep them in sync.',
     action: 'Sign in again',
   },
+  deleted: {
+    title: 'Your account has been deleted',
+    message: 'Choose whether to keep the data on this phone.',
+    action: 'Finish deleting',
+  },
   signIn: {
     syncBenefit: 'Favorites, notes and mistakes on every phone',
     leaderboardBenefit: 'A place on the leaderboard, under a nickname',
@@ -76,7 +81,6 @@ export const account = {
     },
     confirm: 'Delete forever',
     failed: 'The deletion couldn’t be confirmed.',
-    done: 'Your account has been deleted',
   },
   sync: {
     refused: {

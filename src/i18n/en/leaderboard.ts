@@ -6,6 +6,7 @@ export const leaderboard = {
     week: 'This week',
   },
   you: 'You',
+  nextRank: 'You · %{count} to move up',
   entry: 'Rank %{rank}, %{name}, %{idioms}',
   unranked: 'Learn an idiom to get a rank',
   participants: {

@@ -25,6 +25,11 @@ export const account: Translation<typeof source> = {
     message: 'メモはそのまま残っています。再ログインすると同期を再開します。',
     action: '再ログイン',
   },
+  deleted: {
+    title: 'アカウントは削除されました',
+    message: 'この端末のデータを残すかどうか選んでください。',
+    action: '削除を完了',
+  },
   signIn: {
     syncBenefit: 'お気に入り・メモ・間違えた問題をどの端末でも',
     leaderboardBenefit: 'ニックネームでランキングに参加',
@@ -75,7 +80,6 @@ export const account: Translation<typeof source> = {
     },
     confirm: '完全に削除',
     failed: '削除を確認できませんでした。',
-    done: 'アカウントを削除しました',
   },
   sync: {
     refused: '%{count}件の変更を同期できませんでした。この端末には残っています。',

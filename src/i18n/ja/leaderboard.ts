@@ -9,6 +9,7 @@ export const leaderboard: Translation<typeof source> = {
     week: '今週',
   },
   you: 'あなた',
+  nextRank: 'あなた · あと%{count}個で順位アップ',
   entry: '%{rank}位、%{name}、%{idioms}',
   unranked: '成語を1つ学ぶと順位がつきます',
   participants: {

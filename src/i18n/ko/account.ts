@@ -25,6 +25,11 @@ export const account: Translation<typeof source> = {
     message: '메모는 그대로 있어요. 다시 로그인하면 동기화가 이어져요.',
     action: '다시 로그인',
   },
+  deleted: {
+    title: '계정이 삭제됐어요',
+    message: '이 휴대폰의 데이터를 남길지 선택해 주세요.',
+    action: '삭제 마무리',
+  },
   signIn: {
     syncBenefit: '즐겨찾기, 메모, 오답을 모든 휴대폰에서',
     leaderboardBenefit: '닉네임으로 순위표에 참여',
@@ -76,7 +81,6 @@ export const account: Translation<typeof source> = {
     },
     confirm: '영구 삭제',
     failed: '삭제를 확인하지 못했어요.',
-    done: '계정을 삭제했어요',
   },
   sync: {
     refused: '변경 사항 %{count}개를 동기화하지 못했어요. 이 휴대폰에는 남아 있어요.',

@@ -9,6 +9,7 @@ export const leaderboard: Translation<typeof source> = {
     week: '이번 주',
   },
   you: '나',
+  nextRank: '나 · %{count}개 더 배우면 순위 상승',
   entry: '%{rank}위, %{name}, %{idioms}',
   unranked: '성어를 하나 배우면 순위에 올라요',
   participants: {

@@ -25,6 +25,11 @@ export const account: Translation<typeof source> = {
     message: '筆記都還在，重新登入就能繼續同步。',
     action: '重新登入',
   },
+  deleted: {
+    title: '帳號已刪除',
+    message: '請選擇要不要保留這支手機上的資料。',
+    action: '完成刪除',
+  },
   signIn: {
     syncBenefit: '收藏、筆記和錯題，每支手機都同步',
     leaderboardBenefit: '用暱稱參加排行榜',
@@ -73,7 +78,6 @@ export const account: Translation<typeof source> = {
     },
     confirm: '永久刪除',
     failed: '無法確認帳號是否已刪除。',
-    done: '帳號已刪除',
   },
   sync: {
     refused: '有 %{count} 項變更無法同步，仍保留在這支手機。',

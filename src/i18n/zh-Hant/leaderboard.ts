@@ -9,6 +9,7 @@ export const leaderboard: Translation<typeof source> = {
     week: '本週',
   },
   you: '你',
+  nextRank: '你 · 再學 %{count} 個就能前進',
   entry: '第 %{rank} 名，%{name}，%{idioms}',
   unranked: '學一個成語就能上榜',
   participants: {
