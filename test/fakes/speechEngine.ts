@@ -1,6 +1,10 @@
 import type { Voice } from '@/core/voices';
 import type { SpeechEngine, Utterance } from '@/services/speechEngine';
 
+export function buildVoice(id: string, languageTag: string): Voice {
+  return { id, name: id, languageTag, isEnhanced: false };
+}
+
 export class FakeSpeechEngine implements SpeechEngine {
   voices: Voice[] = [
     { id: 'meijia', name: 'Meijia', languageTag: 'zh-TW', isEnhanced: false },

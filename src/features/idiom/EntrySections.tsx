@@ -5,10 +5,10 @@ import type { IdiomEntry } from '@/core/idiomEntries';
 import { useKnownIdioms } from '@/features/catalog/useCatalog';
 import { useTranslate } from '@/i18n/translate';
 import { Section } from '@/ui/Section';
-import { Text } from '@/ui/Text';
 
 import { DiscardedNoteOffers } from './note/DiscardedNoteOffers';
 import { NoteSection } from './note/NoteSection';
+import { EntryText } from './sections/EntryText';
 import { ExamplesSection } from './sections/ExamplesSection';
 import { HeadwordCard } from './sections/HeadwordCard';
 import { MeaningSection } from './sections/MeaningSection';
@@ -30,6 +30,7 @@ export function EntrySections({ entry, placeholder }: EntrySectionsProps): React
   return (
     <>
       <HeadwordCard idiom={entry} />
+      <DiscardedNoteOffers idiomId={entry.id} />
       <MeaningSection entry={entry} />
       <RelatedWords
         title={translate('idiom.meaning.mainEntry')}
@@ -39,17 +40,14 @@ export function EntrySections({ entry, placeholder }: EntrySectionsProps): React
       {placeholder}
       {commonErrorNote ? (
         <WarningCard icon={TriangleAlert} title={translate('idiom.commonError')}>
-          <Text variant="study">{commonErrorNote}</Text>
+          <EntryText text={commonErrorNote} headword={entry.text} />
         </WarningCard>
       ) : null}
       <ExamplesSection entry={entry} />
       <NoteSection idiomId={entry.id} />
-      <DiscardedNoteOffers idiomId={entry.id} />
       {definition ? (
         <Section title={translate('idiom.definition')}>
-          <Text variant="study" selectable>
-            {definition}
-          </Text>
+          <EntryText text={definition} headword={entry.text} />
         </Section>
       ) : null}
       <OriginSection entry={entry} />

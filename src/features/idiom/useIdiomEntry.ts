@@ -29,19 +29,19 @@ export interface IdiomEntryState {
   retryRequest: () => void;
 }
 
+/** Puts the phone's copy on screen during the request. It stays there if the request fails. */
+async function restoreDetail(id: string, queryKey: QueryKey): Promise<void> {
+  const detail = (await readDetail(id)) ?? BUNDLED_IDIOMS.get(id);
+  if (!detail) return;
+  queryClient.setQueryData<DetailResult>(
+    queryKey,
+    { detail, isFromServer: false },
+    { updatedAt: 0 },
+  );
+}
+
 async function loadDetail(id: string, queryKey: QueryKey): Promise<DetailResult> {
-  // The phone's copy is on screen during the request, and stays there if the request fails.
-  const storedDetail =
-    queryClient.getQueryData<DetailResult>(queryKey)?.detail ??
-    (await readDetail(id)) ??
-    BUNDLED_IDIOMS.get(id);
-  if (storedDetail) {
-    queryClient.setQueryData<DetailResult>(
-      queryKey,
-      { detail: storedDetail, isFromServer: false },
-      { updatedAt: 0 },
-    );
-  }
+  if (!queryClient.getQueryData(queryKey)) await restoreDetail(id, queryKey);
   try {
     return { detail: await downloadDetail(id), isFromServer: true };
   } catch (error) {
@@ -72,7 +72,9 @@ export function useIdiomEntry(id: string): IdiomEntryState {
   });
   const request = { error, retryRequest: (): void => void refetch() };
   const entry = buildEntry(data, summary, catalog.data?.dictionaryVersions);
-  if (entry && !isIdiomVisible(entry, studentMode)) {
+  // After a correction either copy can be the outdated one, so each labelled copy must be visible.
+  const labelledCopies = [summary, data?.detail].filter((copy) => copy?.polarity);
+  if (entry && ![entry, ...labelledCopies].every((copy) => isIdiomVisible(copy, studentMode))) {
     return { ...request, entry: undefined, status: 'hidden' };
   }
   if (data) return { ...request, entry, status: 'settled' };

@@ -31,7 +31,7 @@ export const idiom = {
   stories: 'In the news',
   note: {
     title: 'My note',
-    placeholder: 'A memory trick, or a sentence of your own',
+    placeholder: 'A memory trick, or your own example',
     saving: 'Saving…',
     saved: 'Saved',
     unsaved: 'Not saved',
@@ -43,6 +43,7 @@ export const idiom = {
     title: 'Another version of this note',
     message: 'A newer edit replaced it during sync. Restoring adds it to your note.',
     restore: 'Restore',
+    restored: 'Added to your note, further down',
     delete: 'Delete',
     deleted: 'Deleted the other version',
   },

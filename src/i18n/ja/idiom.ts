@@ -46,6 +46,7 @@ export const idiom: Translation<typeof source> = {
     title: 'このメモの別のバージョン',
     message: '同期の際に新しい編集で置き換えられました。復元すると、今のメモの後ろに追加されます。',
     restore: '復元',
+    restored: '下のマイメモに追加しました',
     delete: '削除',
     deleted: '別のバージョンを削除しました',
   },
@@ -88,6 +89,6 @@ export const idiom: Translation<typeof source> = {
   },
   hidden: {
     title: '学生モードでは表示されません',
-    message: '学生モードでは、ポジティブな成語だけを表示します。',
+    message: '学生モードでは、肯定的な成語だけを表示します。',
   },
 };

@@ -34,7 +34,7 @@ export const idiom: Translation<typeof source> = {
   stories: '뉴스 속 쓰임',
   note: {
     title: '내 메모',
-    placeholder: '외우는 요령이나 나만의 예문을 적어 보세요',
+    placeholder: '외우는 요령이나 나만의 예문',
     saving: '저장 중…',
     saved: '저장됨',
     unsaved: '저장 안 됨',
@@ -46,6 +46,7 @@ export const idiom: Translation<typeof source> = {
     title: '이 메모의 다른 버전',
     message: '동기화 중에 더 최근의 수정으로 바뀌었어요. 복원하면 지금 메모 뒤에 덧붙여요.',
     restore: '복원',
+    restored: '아래의 내 메모에 덧붙였어요',
     delete: '삭제',
     deleted: '다른 버전을 삭제했어요',
   },

@@ -45,6 +45,7 @@ export const idiom: Translation<typeof source> = {
     title: '這則筆記有另一個版本',
     message: '同步時，它被較新的修改取代了。還原後會接在目前的筆記後面。',
     restore: '還原',
+    restored: '已加入下方的筆記',
     delete: '刪除',
     deleted: '已刪除另一個版本',
   },

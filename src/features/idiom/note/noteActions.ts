@@ -9,7 +9,8 @@ import { noteDrafts } from '@/storage/noteDrafts';
 import { showToast } from '@/ui/toast';
 
 function getSavedNote(idiomId: string): string {
-  return favorites.getRecord(idiomId)?.note ?? '';
+  const favorite = favorites.getRecord(idiomId);
+  return favorite && !favorite.deleted ? favorite.note : '';
 }
 
 export function getNoteText(idiomId: string): string {
@@ -42,7 +43,7 @@ export function commitNoteDraft(idiomId: string): void {
   const draft = noteDrafts.getRecord(idiomId);
   if (!draft || isNoteTooLong(draft.text)) return;
   const note = draft.text.trim() ? draft.text : '';
-  if (note !== draft.baseNote && note !== getSavedNote(idiomId)) {
+  if (note !== getSavedNote(idiomId)) {
     const replaced = favorites.getRecord(idiomId);
     // Sync or an undo changed the note while the draft covered it, so the user has not seen it.
     if (replaced?.note && replaced.note !== draft.baseNote) {
@@ -63,6 +64,7 @@ export function restoreDiscardedNote(discarded: DiscardedNote): void {
   writeNoteDraft(idiomId, isRedundant ? note : `${currentText}\n\n${note}`);
   commitNoteDraft(idiomId);
   void discardedNotes.deleteRecords([getDiscardedNoteKey(discarded)]);
+  showToast({ message: translateMessage('idiom.discardedNote.restored') });
 }
 
 export function deleteDiscardedNote(discarded: DiscardedNote): void {

@@ -33,11 +33,7 @@ export function ExamplesSection({ entry }: { entry: IdiomEntry }): ReactNode {
               content={{ text: buildSpeechText(sentence, entry), language: 'zh-Hant' }}
               label={translate('idiom.examples.play', { number })}
             >
-              <IdiomSentence
-                sentence={sentence}
-                idiomText={entry.text}
-                idiomColor={entry.polarity === 'positive' ? 'positiveText' : 'link'}
-              />
+              <IdiomSentence sentence={sentence} idiomText={entry.text} />
             </SpokenLine>
             {translation ? (
               <SpokenLine

@@ -12,6 +12,7 @@ import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
 import { SourceBadge } from '../SourceBadge';
+import { EntryText } from './EntryText';
 import { SourceLabel } from './SourceLabel';
 import { SpokenLine } from './SpokenLine';
 
@@ -21,6 +22,13 @@ export function MeaningSection({ entry }: { entry: IdiomEntry }): ReactNode {
   const senses = entry.senses ?? [{ meaning: entry.meaning, usage: null }];
   return (
     <Section title={translate('idiom.meaning.title')} accessory={<PolarityLabel entry={entry} />}>
+      {explanation && (
+        <SpokenLine content={explanation} label={translate('idiom.meaning.playExplanation')}>
+          <Text variant="bodyLarge" language={explanation.language} selectable>
+            {explanation.text}
+          </Text>
+        </SpokenLine>
+      )}
       {senses.map(({ meaning, usage }, index) => (
         <SpokenLine
           key={index}
@@ -34,9 +42,7 @@ export function MeaningSection({ entry }: { entry: IdiomEntry }): ReactNode {
               </Text>
             )}
             <View style={layout.fill}>
-              <Text variant="study" selectable>
-                {meaning}
-              </Text>
+              <EntryText text={meaning} headword={entry.text} />
               {usage !== null && (
                 <Text variant="studySmall" color="textMuted">
                   <Text variant="label" color="textMuted">
@@ -49,13 +55,6 @@ export function MeaningSection({ entry }: { entry: IdiomEntry }): ReactNode {
           </View>
         </SpokenLine>
       ))}
-      {explanation && (
-        <SpokenLine content={explanation} label={translate('idiom.meaning.playExplanation')}>
-          <Text variant="bodyLarge" language={explanation.language} selectable>
-            {explanation.text}
-          </Text>
-        </SpokenLine>
-      )}
       <SourceLabel entry={entry} />
     </Section>
   );

@@ -10,6 +10,7 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
 import { SourceBadge } from '../SourceBadge';
+import { EntryText } from './EntryText';
 
 const MAX_UNCOLLAPSED_LENGTH = 120;
 const COLLAPSED_LINE_COUNT = 4;
@@ -31,13 +32,12 @@ export function OriginSection({ entry }: { entry: IdiomEntry }): ReactNode {
         </Text>
       ) : null}
       {originStory ? (
-        <Text
-          variant="study"
+        <EntryText
+          text={originStory}
+          headword={entry.text}
           numberOfLines={isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
           style={styles.story}
-        >
-          {originStory}
-        </Text>
+        />
       ) : null}
       {isCollapsible && (
         <Button

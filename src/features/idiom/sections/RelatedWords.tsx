@@ -48,7 +48,7 @@ export function RelatedWords({ title, words, knownIdioms }: RelatedWordsProps): 
 function UnlinkedWord({ word }: { word: string }): ReactNode {
   const styles = useStyles();
   return (
-    <Text variant="study" style={styles.unlinkedWord}>
+    <Text variant="idiom" color="textMuted" style={styles.unlinkedWord}>
       {word}
     </Text>
   );
@@ -93,5 +93,5 @@ const useStyles = createStyles((palette) => ({
     backgroundColor: palette.primarySurface,
   },
   pinyin: { fontSize: 12, lineHeight: 16 },
-  unlinkedWord: { paddingHorizontal: spacing.xs },
+  unlinkedWord: { paddingRight: spacing.sm },
 }));

@@ -39,11 +39,7 @@ export function StoriesSection({ idiomId }: { idiomId: string }): ReactNode {
           style={styles.story}
         >
           <SpeechBubble background="inset">
-            <IdiomSentence
-              sentence={side.text}
-              idiomText={side.idiom.text}
-              idiomColor={side.tone === 'positive' ? 'positiveText' : 'link'}
-            />
+            <IdiomSentence sentence={side.text} idiomText={side.idiom.text} />
           </SpeechBubble>
           <View style={layout.row}>
             <View style={layout.fill}>
