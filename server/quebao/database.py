@@ -5,13 +5,15 @@ from enum import StrEnum
 from functools import partial
 from typing import Any
 
-from sqlalchemy import Column, Engine, Enum, make_url
+from sqlalchemy import Column, Engine, Enum, exc, make_url
 from sqlmodel import SQLModel, create_engine
 
 # A server can default to utf8mb3, and the _ai_ci collations make "mā" equal "mǎ".
 CHARSET = "utf8mb4"
 COLLATION = "utf8mb4_bin"
 TABLE_OPTIONS = {"mysql_charset": CHARSET, "mysql_collate": COLLATION}
+# MySQL is unreachable, or so slow that the pool has no free connection.
+DATABASE_OUTAGE_ERRORS = (exc.InterfaceError, exc.OperationalError, exc.TimeoutError)
 
 SQLModel.metadata.naming_convention = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",

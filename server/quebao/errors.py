@@ -8,9 +8,9 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from redis import RedisError
-from sqlalchemy.exc import InterfaceError, OperationalError
 from starlette.exceptions import HTTPException
 
+from quebao.database import DATABASE_OUTAGE_ERRORS
 from quebao.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
@@ -55,12 +55,12 @@ def add_error_handlers(app: FastAPI) -> None:
         code = HTTPStatus(error.status_code).name.lower()
         return build_error_response(error.status_code, code, error.detail, error.headers)
 
-    @app.exception_handler(InterfaceError)
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(RedisError)
     async def handle_outage(_: Request, error: Exception) -> JSONResponse:
         service_name = "Redis" if isinstance(error, RedisError) else "MySQL"
         logger.error("%s is unavailable", service_name, exc_info=error)
         return build_error_response(
             HTTPStatus.SERVICE_UNAVAILABLE, "service_unavailable", f"{service_name} is unavailable"
         )
+
+    for error_type in (*DATABASE_OUTAGE_ERRORS, RedisError):
+        app.add_exception_handler(error_type, handle_outage)

@@ -14,6 +14,7 @@ from sqlalchemy.exc import DataError, IntegrityError
 
 # These exceptions quote the rejected value, which can be a token or a user's note.
 VALUE_QUOTING_ERRORS = (ValidationError, ValidationException, DataError, IntegrityError)
+JSON_ENCODER = json.JSONEncoder(ensure_ascii=False, default=str)
 
 current_request_id: ContextVar[str | None] = ContextVar("current_request_id", default=None)
 
@@ -36,22 +37,24 @@ class JsonFormatter(logging.Formatter):
             entry["task_id"] = current_task.request.id
         if record.exc_info and record.exc_info[1]:
             entry["exception"] = _describe_exception(record.exc_info[1])
-        return json.dumps(entry, ensure_ascii=False, default=str)
+        return JSON_ENCODER.encode(entry)
 
 
-def configure_logging() -> None:
+def configure_logging(level: int = logging.INFO) -> None:
     dictConfig(
         {
             "version": 1,
             "disable_existing_loggers": False,
             "formatters": {"json": {"()": JsonFormatter}},
             "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "json"}},
-            "root": {"level": "INFO", "handlers": ["stderr"]},
+            "root": {"level": level, "handlers": ["stderr"]},
             # At INFO these write whole URLs, and a query string can hold a token.
             "loggers": {
                 name: {"level": "WARNING", "handlers": [], "propagate": True}
-                for name in ("uvicorn", "uvicorn.access", "uvicorn.error", "httpx", "httpx2")
-            },
+                for name in ("uvicorn", "uvicorn.error", "httpx", "httpx2")
+            }
+            # uvicorn prepares an access entry for each request if this logger reaches a handler.
+            | {"uvicorn.access": {"handlers": [], "propagate": False}},
         }
     )
 

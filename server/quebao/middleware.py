@@ -1,8 +1,8 @@
 """Request ids, the access log and body limits. Plain ASGI, since every request passes here."""
 
 import logging
+import random
 import re
-import secrets
 import time
 from http import HTTPStatus
 
@@ -12,7 +12,7 @@ from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from quebao.admin.routes.dictionary import UPLOAD_URL
-from quebao.dictionary.loader import MAX_PACKED_BYTES
+from quebao.dictionary.archive import MAX_PACKED_BYTES
 from quebao.errors import build_error_response
 from quebao.logs import current_request_id
 
@@ -35,7 +35,7 @@ class RequestLogMiddleware:
             return await self.app(scope, receive, send)
         request_id = Headers(scope=scope).get(REQUEST_ID_HEADER, "")
         if not REQUEST_ID_PATTERN.fullmatch(request_id):
-            request_id = secrets.token_hex(8)
+            request_id = random.randbytes(8).hex()
         # Never reset: uvicorn logs an unhandled exception later, in the same task.
         current_request_id.set(request_id)
         if scope["type"] == "websocket":

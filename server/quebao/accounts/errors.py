@@ -10,6 +10,11 @@ class InvalidSessionError(DomainError):
     headers = MappingProxyType({"WWW-Authenticate": "Bearer"})
 
 
+class RevokedSessionError(InvalidSessionError):
+    def __init__(self) -> None:
+        super().__init__("the session token is revoked")
+
+
 class InvalidIdTokenError(DomainError):
     status = HTTPStatus.UNAUTHORIZED
     code = "invalid_id_token"

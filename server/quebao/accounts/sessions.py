@@ -7,7 +7,7 @@ import jwt
 from sqlalchemy import bindparam
 from sqlmodel import Session, col, delete, select
 
-from quebao.accounts.errors import InvalidSessionError
+from quebao.accounts.errors import InvalidSessionError, RevokedSessionError
 from quebao.accounts.models import Account, AccountSession
 from quebao.clock import get_epoch_ms
 from quebao.settings import Settings
@@ -17,12 +17,13 @@ ALGORITHM = "HS256"
 AUDIENCE = "quebao-api"
 
 # FOR UPDATE would lock a joined session row before the account, the reverse of deletion's order.
-ACCOUNT_QUERY = select(Account).where(
+IS_SESSION_ACCOUNT = (
     Account.id
     == select(AccountSession.user_id)
     .where(AccountSession.id == bindparam("session_id"))
     .scalar_subquery()
 )
+ACCOUNT_QUERY = select(Account).where(IS_SESSION_ACCOUNT)
 
 
 def create_session_token(session: Session, *, settings: Settings, user_id: str) -> str:
@@ -60,7 +61,7 @@ def get_session_account(session: Session, *, session_id: str, for_update: bool =
     statement = ACCOUNT_QUERY.with_for_update() if for_update else ACCOUNT_QUERY
     account = session.exec(statement, params={"session_id": session_id}).first()
     if account is None:
-        raise InvalidSessionError("the session token is revoked")
+        raise RevokedSessionError
     return account
 
 

@@ -8,13 +8,13 @@ import kombu.exceptions
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from redis import RedisError
-from sqlalchemy.exc import InterfaceError, OperationalError
 from starlette.exceptions import HTTPException
 
 from quebao.admin.access import SAFE_METHODS, LoginRequiredError
 from quebao.admin.notices import Notice
 from quebao.admin.rendering import build_current_url, build_redirect, build_url, render_page
 from quebao.admin.services.stories import StaleStoryError
+from quebao.database import DATABASE_OUTAGE_ERRORS
 from quebao.errors import DomainError
 from quebao.logs import current_request_id
 
@@ -44,13 +44,12 @@ def add_error_pages(console: FastAPI) -> None:
     async def show_invalid_request(request: Request, _: RequestValidationError) -> Response:
         return _render_error(request, HTTPStatus.UNPROCESSABLE_ENTITY)
 
-    @console.exception_handler(InterfaceError)
-    @console.exception_handler(OperationalError)
-    @console.exception_handler(RedisError)
-    @console.exception_handler(kombu.exceptions.OperationalError)
     async def show_outage(request: Request, error: Exception) -> Response:
         logger.error("MySQL or Redis is unavailable", exc_info=error)
         return _render_error(request, HTTPStatus.SERVICE_UNAVAILABLE)
+
+    for error_type in (*DATABASE_OUTAGE_ERRORS, RedisError, kombu.exceptions.OperationalError):
+        console.add_exception_handler(error_type, show_outage)
 
     @console.exception_handler(Exception)
     async def show_internal_error(request: Request, _: Exception) -> Response:

@@ -12,7 +12,7 @@ from quebao.admin import formatting
 from quebao.admin.cookies import CONSOLE_PATH, NOTICE_COOKIE, delete_cookie, set_cookie
 from quebao.admin.editing import BASELINE_PREFIX, normalize_line
 from quebao.admin.notices import Notice
-from quebao.dictionary.loader import MAX_PACKED_BYTES, MAX_UNPACKED_BYTES
+from quebao.dictionary.archive import MAX_PACKED_BYTES, MAX_UNPACKED_BYTES
 from quebao.languages import Language
 from quebao.stories.models import NewsStory
 

@@ -1,4 +1,5 @@
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
+from typing import Any
 
 from sqlalchemy import select
 from sqlmodel import Session, col, func
@@ -29,12 +30,13 @@ def list_idiom_summaries(
     statement = select(*SUMMARY_COLUMNS).filter_by(is_idiom=True).order_by(Idiom.id)
     if idiom_ids is not None:
         statement = statement.where(col(Idiom.id).in_(idiom_ids))
-    return [
-        IdiomSummary.model_validate(
-            {**row, "meaning_by_lang": select_languages(row["meaning_by_lang"], language)}
-        )
-        for row in session.connection().execute(statement).mappings()
-    ]
+    rows = session.connection().execute(statement).mappings()
+    return [build_idiom_summary(row, language) for row in rows]
+
+
+def build_idiom_summary(row: Mapping[Any, Any], language: Language) -> IdiomSummary:
+    meaning_by_lang = select_languages(row["meaning_by_lang"], language)
+    return IdiomSummary.model_validate({**row, "meaning_by_lang": meaning_by_lang})
 
 
 def get_catalog(session: Session, *, language: Language) -> IdiomCatalog:
@@ -46,10 +48,17 @@ def get_catalog(session: Session, *, language: Language) -> IdiomCatalog:
     )
 
 
-def get_idiom_detail(session: Session, *, idiom_id: str) -> IdiomDetail:
-    idiom = session.get(Idiom, build_idiom_id(idiom_id))
-    if idiom is None or not idiom.is_idiom:
+def get_idiom(session: Session, *, idiom_id: str, lock: bool = False) -> Idiom:
+    idiom = session.get(Idiom, build_idiom_id(idiom_id), with_for_update=lock)
+    if idiom is None:
         raise NotFoundError(f"idiom {idiom_id!r} does not exist")
+    return idiom
+
+
+def get_idiom_detail(session: Session, *, idiom_id: str) -> IdiomDetail:
+    idiom = get_idiom(session, idiom_id=idiom_id)
+    if not idiom.is_idiom:
+        raise NotFoundError(f"entry {idiom_id!r} is not confirmed as an idiom")
     return IdiomDetail.model_validate(
         {
             **idiom.model_dump(),

@@ -7,10 +7,11 @@ import time
 from fastapi import WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
-from sqlalchemy.exc import InterfaceError, OperationalError
 
 from quebao.accounts.errors import InvalidSessionError
-from quebao.accounts.sessions import decode_session_id, get_session_account
+from quebao.accounts.sessions import decode_session_id
+from quebao.database import DATABASE_OUTAGE_ERRORS
+from quebao.leaderboard.callers import get_caller
 from quebao.leaderboard.schemas import LiveAuthentication
 from quebao.leaderboard.versions import get_version
 from quebao.resources import Resources
@@ -48,7 +49,7 @@ class ChangeNotifier:
             await websocket.close(UNAUTHORIZED_CLOSE_CODE)
         except ProtocolError:
             await websocket.close(status.WS_1008_POLICY_VIOLATION)
-        except (InterfaceError, OperationalError):
+        except DATABASE_OUTAGE_ERRORS:
             logger.warning("MySQL is unavailable; closing a leaderboard socket")
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
@@ -81,8 +82,7 @@ class ChangeNotifier:
     def _load_version_for_session(self, session_id: str) -> int:
         """Return the version, or raise `InvalidSessionError` if `session_id` is revoked."""
         with self._resources.begin_session() as session:
-            get_session_account(session, session_id=session_id)
-            return get_version(session)
+            return get_caller(session, session_id=session_id).board_version
 
 
 async def _receive_text(websocket: WebSocket, *, timeout_seconds: float) -> str | None:

@@ -11,6 +11,7 @@ from redis import RedisError
 from redis.client import Pipeline
 from sqlmodel import Session
 
+from quebao.leaderboard.callers import Caller
 from quebao.leaderboard.periods import LeaderboardRange, Period, build_period, list_current_dates
 from quebao.leaderboard.scores import load_totals
 from quebao.leaderboard.versions import get_deletion_version, get_version
@@ -58,18 +59,17 @@ class RankingStore:
         # Concurrent requests wait for one rebuild instead of each running its own.
         self._refresh_lock = threading.Lock()
 
-    def get_ranking(self, session: Session, *, period: Period, user_id: str) -> Ranking:
-        """Return a ranking that includes every change committed before this call."""
+    def get_ranking(self, session: Session, *, period: Period, caller: Caller) -> Ranking:
+        """Return a ranking that includes every change up to `caller.board_version`."""
         key = build_ranking_key(self._resources, period)
-        version = get_version(session)
-        if reply := self._read_script(keys=[key], args=[user_id]):
+        if reply := self._read_script(keys=[key], args=[caller.user_id]):
             ranking = Ranking(**json.loads(reply))
-            if ranking.version == version:
+            if ranking.version == caller.board_version:
                 return ranking
 
         def refresh_and_read(pipeline: Pipeline) -> None:
             _queue_refresh(session, pipeline=pipeline, key=key, period=period)
-            pipeline.eval(READ_SCRIPT, 1, key, user_id)
+            pipeline.eval(READ_SCRIPT, 1, key, caller.user_id)
 
         with self._refresh_lock:
             # WATCH repeats the refresh if another process changes the set or Redis loses it.

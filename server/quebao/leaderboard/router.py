@@ -6,11 +6,13 @@ from typing import Annotated
 
 from fastapi import APIRouter, FastAPI, Query, Request, WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
+from sqlmodel import Session
 
 from quebao.accounts.dependencies import SessionIdDep
 from quebao.accounts.sessions import get_session_account
 from quebao.clock import get_taipei_date
 from quebao.dependencies import ResourcesDep, SessionDep
+from quebao.leaderboard.callers import get_caller
 from quebao.leaderboard.live import ChangeNotifier
 from quebao.leaderboard.periods import LeaderboardRange, build_period, check_current_date
 from quebao.leaderboard.schemas import Leaderboard, Score
@@ -51,11 +53,11 @@ async def get_leaderboard(
     period = build_period(board_range, day)
     reader: LeaderboardReader = request.app.state.leaderboard_reader
 
-    # `SessionDep` would cost this frequently reloaded route two more thread hops.
+    # `SessionDep` would cost this frequently reloaded route two thread switches and a COMMIT.
     def load_leaderboard() -> Leaderboard:
-        with resources.begin_session() as session:
-            account = get_session_account(session, session_id=session_id)
-            return reader.get_leaderboard(session, account=account, period=period, student=student)
+        with Session(resources.engine) as session:
+            caller = get_caller(session, session_id=session_id)
+            return reader.get_leaderboard(session, caller=caller, period=period, student=student)
 
     async with request.app.state.leaderboard_semaphore:
         return await run_in_threadpool(load_leaderboard)

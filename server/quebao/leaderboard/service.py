@@ -5,6 +5,7 @@ from cachetools import LRUCache
 from sqlmodel import Session, col, select
 
 from quebao.accounts.models import Account
+from quebao.leaderboard.callers import Caller
 from quebao.leaderboard.periods import Period
 from quebao.leaderboard.rankings import Ranking, RankingStore
 from quebao.leaderboard.schemas import Leaderboard, LeaderboardEntry, OwnRank
@@ -31,23 +32,23 @@ class LeaderboardReader:
         self._entries_lock = threading.Lock()
 
     def get_leaderboard(
-        self, session: Session, *, account: Account, period: Period, student: bool
+        self, session: Session, *, caller: Caller, period: Period, student: bool
     ) -> Leaderboard:
-        ranking = self._rankings.get_ranking(session, period=period, user_id=account.id)
+        ranking = self._rankings.get_ranking(session, period=period, caller=caller)
         key = BoardKey(period, ranking.version, student)
         with self._entries_lock:
             if key not in self._entries:
                 self._entries[key] = _load_entries(session, ranking=ranking, student=student)
             entries = self._entries[key].copy()
-        if account.id in entries:
-            entries[account.id] = entries[account.id].model_copy(
-                update={"display_name": account.display_name, "is_me": True}
+        if caller.user_id in entries:
+            entries[caller.user_id] = entries[caller.user_id].model_copy(
+                update={"display_name": caller.display_name, "is_me": True}
             )
         return Leaderboard(
             entries=list(entries.values()),
             me=OwnRank(
                 rank=ranking.higher_count + 1 if ranking.own_total else None,
-                display_name=account.display_name,
+                display_name=caller.display_name,
                 learned_count=ranking.own_total,
             ),
             participant_count=ranking.participant_count,

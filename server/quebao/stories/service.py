@@ -3,6 +3,7 @@ import datetime
 from sqlmodel import Session, col, select
 
 from quebao.clock import get_taipei_date
+from quebao.errors import NotFoundError
 from quebao.idioms.models import Idiom, Polarity
 from quebao.idioms.service import list_idiom_summaries
 from quebao.languages import Language, select_languages
@@ -10,6 +11,13 @@ from quebao.stories import schemas
 from quebao.stories.models import NewsStory, StoryStatus
 
 FEED_DAY_COUNT = 3
+
+
+def get_story(session: Session, *, story_id: str, lock: bool = False) -> NewsStory:
+    story = session.get(NewsStory, story_id, with_for_update=lock)
+    if story is None:
+        raise NotFoundError(f"story {story_id!r} does not exist")
+    return story
 
 
 def get_story_feed(

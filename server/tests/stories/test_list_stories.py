@@ -110,3 +110,11 @@ def test_invalid_parameter_gets_the_common_error_shape(client):
 
     assert error["code"] == "invalid_request"
     assert error["message"].startswith("query.lang:")
+
+
+def test_cached_feed_is_not_served_to_a_student(client, insert_rows):
+    insert_rows(build_story(sensitive=True))
+
+    story_counts = [len(get_stories(client, student=student)) for student in [False, True] * 2]
+
+    assert story_counts == [1, 0, 1, 0]

@@ -13,7 +13,7 @@ from quebao.admin.routes.parameters import PageNumber
 from quebao.admin.services import uploads
 from quebao.admin.tasks import LOAD_UPLOADS_TASK
 from quebao.dependencies import ResourcesDep, SessionDep
-from quebao.dictionary.loader import MAX_PACKED_BYTES
+from quebao.dictionary.archive import MAX_PACKED_BYTES
 
 logger = logging.getLogger(__name__)
 

@@ -10,7 +10,7 @@ from quebao.admin.services import idiom_corrections, idioms, reports
 from quebao.admin.services.stories import StoryFilter
 from quebao.dependencies import SessionDep
 from quebao.idioms.models import Idiom
-from quebao.idioms.service import MAX_EXAMPLE_COUNT, build_dict_ref
+from quebao.idioms.service import MAX_EXAMPLE_COUNT, build_dict_ref, get_idiom
 from quebao.pipeline.enrichment import MAX_TEXT_LENGTH
 
 SUGGESTION_COUNT = 6
@@ -45,7 +45,7 @@ def list_idiom_suggestions(
 def show_idiom_form(
     request: Request, session: SessionDep, idiom_id: str, return_url: str = ""
 ) -> Response:
-    idiom = idioms.get_idiom(session, idiom_id=idiom_id)
+    idiom = get_idiom(session, idiom_id=idiom_id)
     form = open_form(idiom_corrections.get_form_values(idiom))
     return _render_form(request, session, idiom, form, return_url)
 
@@ -60,7 +60,7 @@ def correct_idiom(
     last_reported_at: LastReportedAt,
     return_url: ReturnUrl,
 ) -> Response:
-    idiom = idioms.get_idiom(session, idiom_id=idiom_id, lock=True)
+    idiom = get_idiom(session, idiom_id=idiom_id, lock=True)
     try:
         result = idiom_corrections.correct_idiom(
             session, moderator=moderator, idiom=idiom, submission=submission

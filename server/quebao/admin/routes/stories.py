@@ -22,6 +22,7 @@ from quebao.dependencies import SessionDep
 from quebao.languages import Language
 from quebao.pipeline.validation import MAX_TEXT_LENGTHS
 from quebao.stories.models import Category, NewsStory, StoryStatus
+from quebao.stories.service import get_story
 
 Fingerprint = Annotated[str, Form()]
 
@@ -54,7 +55,7 @@ def list_stories(
 def show_story(
     request: Request, session: SessionDep, story_id: str, lang: Language = Language.ZH_HANT
 ) -> Response:
-    story = stories.get_story(session, story_id=story_id)
+    story = get_story(session, story_id=story_id)
     return render_page(
         request,
         "story",
@@ -70,7 +71,7 @@ def show_story(
 def show_story_form(
     request: Request, session: SessionDep, story_id: str, return_url: str = ""
 ) -> Response:
-    story = stories.get_story(session, story_id=story_id)
+    story = get_story(session, story_id=story_id)
     form = open_form(stories.get_form_values(story))
     errors = stories.validate_values(session, story=story, values=form.values)
     return _render_form(request, session, story, replace(form, errors=errors), return_url)
@@ -86,7 +87,7 @@ def correct_story(
     last_reported_at: LastReportedAt,
     return_url: ReturnUrl,
 ) -> Response:
-    story = stories.get_story(session, story_id=story_id, lock=True)
+    story = get_story(session, story_id=story_id, lock=True)
     try:
         has_changed = stories.correct_story(
             session, moderator=moderator, story=story, submission=submission
@@ -110,7 +111,7 @@ def hide_story(
     last_reported_at: LastReportedAt,
     return_url: ReturnUrl,
 ) -> Response:
-    story = stories.get_story(session, story_id=story_id, lock=True)
+    story = get_story(session, story_id=story_id, lock=True)
     stories.update_story(
         session,
         moderator=moderator,
@@ -131,7 +132,7 @@ def restore_story(
     fingerprint: Fingerprint,
     return_url: ReturnUrl,
 ) -> Response:
-    story = stories.get_story(session, story_id=story_id, lock=True)
+    story = get_story(session, story_id=story_id, lock=True)
     if stories.validate_values(session, story=story, values=stories.get_form_values(story)):
         return build_redirect(build_url(f"/stories/{story.id}/correction"), Notice.RESTORE_REFUSED)
     stories.update_story(
@@ -157,7 +158,7 @@ def set_story_sensitivity(
     stories.update_story(
         session,
         moderator=moderator,
-        story=stories.get_story(session, story_id=story_id, lock=True),
+        story=get_story(session, story_id=story_id, lock=True),
         action=AuditAction.SET_SENSITIVE,
         expected_fingerprint=fingerprint,
         values={"sensitive": sensitive},

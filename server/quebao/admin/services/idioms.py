@@ -4,7 +4,6 @@ from enum import StrEnum
 from sqlmodel import Session, col, func, or_, select
 
 from quebao.admin.listing import DEFAULT_PAGE_SIZE, Page, build_search_condition, load_page
-from quebao.errors import NotFoundError
 from quebao.idioms.models import Idiom, Polarity
 from quebao.languages import Language
 from quebao.stories.models import NewsStory, StoryStatus
@@ -48,13 +47,6 @@ def list_idioms(
     return load_page(
         session, statement.order_by(Idiom.id), page_number=page_number, page_size=page_size
     )
-
-
-def get_idiom(session: Session, *, idiom_id: str, lock: bool = False) -> Idiom:
-    idiom = session.get(Idiom, idiom_id, with_for_update=lock)
-    if idiom is None:
-        raise NotFoundError(f"idiom {idiom_id!r} does not exist")
-    return idiom
 
 
 def list_live_stories(

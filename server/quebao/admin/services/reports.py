@@ -1,10 +1,11 @@
 """Reports, grouped by the story or the idiom that they are about."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement
-from sqlmodel import Session, and_, col, func, select, update
+from sqlalchemy import ColumnElement, false
+from sqlmodel import Session, and_, col, func, or_, select, update
 from sqlmodel.sql.expression import SelectOfScalar
 
 from quebao.admin.listing import Page, count_rows, load_page
@@ -24,10 +25,12 @@ TARGET_ID = func.coalesce(col(Report.story_id), col(Report.idiom_id), "")
 IS_OFFENSIVE = col(Report.reason) == ReportReason.OFFENSIVE
 IS_OPEN = col(Report.reviewed_at).is_(None)
 
+Target = NewsStory | Idiom
+
 
 @dataclass(frozen=True)
 class ReportGroup:
-    target: NewsStory | Idiom
+    target: Target
     count_by_reason: dict[ReportReason, int]
     # The reports that have text: offensive ones first, then the newest.
     comments: Sequence[Report]
@@ -38,36 +41,16 @@ class ReportGroup:
         return sum(self.count_by_reason.values())
 
 
-def get_report_target(session: Session, *, target_id: str) -> NewsStory | Idiom:
+def get_report_target(session: Session, *, target_id: str) -> Target:
     target = session.get(NewsStory, target_id) or session.get(Idiom, target_id)
     if target is None:
         raise NotFoundError(f"story or idiom {target_id!r} does not exist")
     return target
 
 
-def get_report_group(
-    session: Session, *, target: NewsStory | Idiom, condition: ColumnElement[bool] = IS_OPEN
-) -> ReportGroup:
-    """Return the reports about `target` that meet `condition`, which may be none."""
-    conditions = (condition, _build_target_condition(target))
-    totals = session.exec(
-        select(col(Report.reason), func.count(), func.max(Report.created_at))
-        .where(*conditions)
-        .group_by(Report.reason)
-        .order_by(IS_OFFENSIVE.desc(), func.count().desc(), Report.reason)
-    ).all()
-    comments = session.exec(
-        select(Report)
-        .where(*conditions, Report.text != "")
-        .order_by(IS_OFFENSIVE.desc(), col(Report.created_at).desc())
-        .limit(MAX_COMMENT_COUNT)
-    ).all()
-    return ReportGroup(
-        target=target,
-        count_by_reason={reason: count for reason, count, _ in totals},
-        comments=comments,
-        last_reported_at=max((created_at for _, _, created_at in totals), default=0),
-    )
+def get_report_group(session: Session, *, target: Target) -> ReportGroup:
+    """Return the open reports about `target`, which may be none."""
+    return _load_groups(session, [target], IS_OPEN)[0]
 
 
 def list_report_groups(
@@ -88,8 +71,14 @@ def list_report_groups(
     if reason:
         statement = statement.having(func.max(col(Report.reason) == reason))
     page = load_page(session, statement, page_number=page_number, page_size=GROUP_PAGE_SIZE)
-    targets = (get_report_target(session, target_id=target_id) for target_id in page.rows)
-    groups = [get_report_group(session, target=target, condition=condition) for target in targets]
+    targets_by_id: dict[str, Target] = {
+        target.id: target
+        for target in (
+            *session.exec(select(NewsStory).where(col(NewsStory.id).in_(page.rows))),
+            *session.exec(select(Idiom).where(col(Idiom.id).in_(page.rows))),
+        )
+    }
+    groups = _load_groups(session, [targets_by_id[key] for key in page.rows], condition)
     return Page(groups, page.number, page.page_count, page.total_row_count)
 
 
@@ -97,7 +86,7 @@ def count_open_groups(session: Session) -> int:
     return count_rows(session, _select_target_ids(IS_OPEN))
 
 
-def mark_reviewed(session: Session, *, target: NewsStory | Idiom, last_reported_at: int) -> int:
+def mark_reviewed(session: Session, *, target: Target, last_reported_at: int) -> int:
     """Close the reports that the moderator's page showed, and return their count."""
     was_shown = col(Report.created_at) <= last_reported_at
     statement = update(Report).where(IS_OPEN, _build_target_condition(target), was_shown)
@@ -118,12 +107,55 @@ def dismiss_reports(
         )
 
 
+def _load_groups(
+    session: Session, targets: Sequence[Target], condition: ColumnElement[bool]
+) -> list[ReportGroup]:
+    is_selected = and_(condition, or_(false(), *map(_build_target_condition, targets)))
+    target_id_column = TARGET_ID.label("target_id")
+    totals = session.exec(
+        select(target_id_column, col(Report.reason), func.count(), func.max(Report.created_at))
+        .where(is_selected)
+        .group_by(target_id_column, Report.reason)
+        .order_by(IS_OFFENSIVE.desc(), func.count().desc(), Report.reason)
+    )
+    counts: dict[str, dict[ReportReason, int]] = defaultdict(dict)
+    last_report_times: dict[str, int] = defaultdict(int)
+    for target_id, reason, count, created_at in totals:
+        counts[target_id][reason] = count
+        last_report_times[target_id] = max(last_report_times[target_id], created_at)
+    comments = _load_comments(session, is_selected)
+    return [
+        ReportGroup(target, counts[target.id], comments[target.id], last_report_times[target.id])
+        for target in targets
+    ]
+
+
+def _load_comments(session: Session, condition: ColumnElement[bool]) -> dict[str, list[Report]]:
+    """Return the first MAX_COMMENT_COUNT comments of each target, by its id."""
+    row_number = func.row_number().over(
+        partition_by=TARGET_ID, order_by=(IS_OFFENSIVE.desc(), col(Report.created_at).desc())
+    )
+    numbered = (
+        select(Report.id, row_number.label("number")).where(condition, Report.text != "").subquery()
+    )
+    statement = (
+        select(TARGET_ID, Report)
+        .join(numbered, numbered.c.id == Report.id)
+        .where(numbered.c.number <= MAX_COMMENT_COUNT)
+        .order_by(numbered.c.number)
+    )
+    comments = defaultdict(list)
+    for target_id, report in session.exec(statement):
+        comments[target_id].append(report)
+    return comments
+
+
 def _select_target_ids(condition: ColumnElement[bool]) -> SelectOfScalar[str]:
     target_id = TARGET_ID.label("target_id")
     return select(target_id).where(condition).group_by(target_id)
 
 
-def _build_target_condition(target: NewsStory | Idiom) -> ColumnElement[bool]:
+def _build_target_condition(target: Target) -> ColumnElement[bool]:
     if isinstance(target, NewsStory):
         return col(Report.story_id) == target.id
     return and_(col(Report.story_id).is_(None), Report.idiom_id == target.id)

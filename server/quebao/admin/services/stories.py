@@ -14,7 +14,7 @@ from quebao.admin.listing import Page, build_search_condition, load_page
 from quebao.admin.models import AuditAction, Moderator
 from quebao.admin.services.audit import build_audit_target, list_changes, record_action
 from quebao.clock import get_epoch_ms
-from quebao.errors import DomainError, NotFoundError
+from quebao.errors import DomainError
 from quebao.idioms.ids import build_idiom_id
 from quebao.idioms.models import Idiom
 from quebao.languages import Language
@@ -71,13 +71,6 @@ def list_stories(
         )
         statement = statement.where(build_search_condition(query, *columns))
     return load_page(session, statement, page_number=page_number)
-
-
-def get_story(session: Session, *, story_id: str, lock: bool = False) -> NewsStory:
-    story = session.get(NewsStory, story_id, with_for_update=lock)
-    if story is None:
-        raise NotFoundError(f"story {story_id!r} does not exist")
-    return story
 
 
 def get_story_idioms(session: Session, *, stories: Iterable[NewsStory]) -> dict[str, Idiom]:
