@@ -11,7 +11,7 @@ from dev.sample.stories import seed_stories
 from quebao.clock import TAIPEI
 from quebao.command_support import exit_with_error
 from quebao.dictionary.errors import DictionaryFormatError
-from quebao.dictionary.loader import load_dictionary
+from quebao.dictionary.loader import begin_load_session, load_dictionary
 from quebao.pipeline.tasks import START_RUN_TASK
 from quebao.resources import Resources
 from quebao.settings import ENVIRONMENT_CONFIG
@@ -38,7 +38,7 @@ def seed_content(resources: Resources) -> None:
 
 def _load_workbook(resources: Resources, path: Path) -> None:
     try:
-        with resources.begin_session() as session:
+        with begin_load_session(resources) as session:
             load_dictionary(session, path=path)
     except DictionaryFormatError as error:
         exit_with_error(f"DICTIONARY_PATH: {error}")

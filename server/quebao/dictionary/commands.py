@@ -7,7 +7,7 @@ from rich.progress import Progress
 
 from quebao.command_support import exit_with_error, open_resources
 from quebao.dictionary.errors import DictionaryFormatError
-from quebao.dictionary.loader import LoadSummary, load_dictionary
+from quebao.dictionary.loader import LoadSummary, begin_load_session, load_dictionary
 from quebao.idioms.service import build_dict_ref
 
 commands = typer.Typer()
@@ -23,7 +23,7 @@ def load_dictionary_file(
         with (
             open_resources() as resources,
             Progress(console=console, transient=True, disable=not console.is_terminal) as progress,
-            resources.begin_session() as session,
+            begin_load_session(resources) as session,
         ):
             task_id = progress.add_task("Reading the workbook", total=None)
 
@@ -31,7 +31,7 @@ def load_dictionary_file(
                 progress.update(task_id, description="Storing", completed=completed, total=total)
 
             summary = load_dictionary(session, path=path, report_progress=report_progress)
-    except DictionaryFormatError as error:
+    except (DictionaryFormatError, TimeoutError) as error:
         exit_with_error(str(error))
     _print_summary(summary)
     if not summary.version:

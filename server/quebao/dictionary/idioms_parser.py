@@ -13,6 +13,7 @@ from quebao.dictionary.readings import (
     parse_readings,
     split_labelled_cells,
 )
+from quebao.dictionary.sense_pointers import select_pointed_senses
 from quebao.dictionary.workbook import Row
 from quebao.idioms.ids import build_idiom_id
 from quebao.idioms.models import MAX_IDIOM_ID_LENGTH, Polarity, Sense
@@ -54,20 +55,21 @@ def _parse_row(
     if readings is None:
         return SkipReason.UNALIGNED_READING
     reading, alternate_readings = readings
+    senses = _parse_senses(row)
     entry = Entry(
         id=build_idiom_id(headword),
         text=headword,
         zhuyin=reading.zhuyin,
         pinyin=reading.pinyin,
         alternate_readings=alternate_readings,
-        senses=_parse_senses(row),
+        senses=senses,
         definition=row["definition"] or None,
         origin_source=row["origin_source"] or None,
         origin_story=row["origin_story"] or None,
         common_error_note=row["common_error_note"] or None,
         synonyms=split_words(row["synonyms"]),
         antonyms=split_words(row["antonyms"]),
-        stated_polarity=_parse_polarity(row),
+        stated_polarity=_parse_polarity(senses),
     )
     if not entry.senses:
         _link_variant(entry, row["definition"], main_rows)
@@ -91,8 +93,9 @@ def _parse_senses(row: Row) -> list[Sense]:
     ]
 
 
-def _parse_polarity(row: Row) -> Polarity | None:
-    stated = [polarity for label, polarity in POLARITY_BY_LABEL.items() if label in row["meaning"]]
+def _parse_polarity(senses: list[Sense]) -> Polarity | None:
+    text = "".join(sense["meaning"] for sense in senses)
+    stated = [polarity for label, polarity in POLARITY_BY_LABEL.items() if label in text]
     return stated[0] if len(stated) == 1 else None
 
 
@@ -118,8 +121,13 @@ def _link_variant(entry: Entry, definition: str, main_rows: Mapping[str, Row]) -
     entry.definition = explanation or None
     main_row = main_rows[main_entry_ids[0]]
     # The main entry's examples do not contain the variant.
-    entry.senses = _parse_senses(main_row | {"examples": ""})
-    entry.stated_polarity = _parse_polarity(main_row)
+    main_senses = _parse_senses(main_row | {"examples": ""})
+    entry.senses = select_pointed_senses(definition, main_row, main_senses)
+    entry.stated_polarity = _parse_polarity(entry.senses)
     # A short main entry (東道主) is not stored, so its variant (東道主人) stands alone.
-    if stored_ids := [main_id for main_id in main_entry_ids if not _is_short(main_id)]:
+    stored_ids = [main_id for main_id in main_entry_ids if not _is_short(main_id)]
+    if entry.senses != main_senses:
+        # The main entry's picked sense, polarity and translations may be those of another sense.
+        entry.other_main_entry_ids = stored_ids
+    elif stored_ids:
         entry.main_entry_id, *entry.other_main_entry_ids = stored_ids

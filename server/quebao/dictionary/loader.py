@@ -1,13 +1,13 @@
 """Loads a ministry workbook into the idiom table."""
 
 from collections import Counter
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Iterator, Mapping
+from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 
 from sqlmodel import Session, delete, select
 
-from quebao.dictionary.archive import MAX_PACKED_BYTES, MAX_UNPACKED_BYTES
 from quebao.dictionary.entries import SkipReason
 from quebao.dictionary.errors import DictionaryFormatError
 from quebao.dictionary.merge import build_idiom, merge_entry
@@ -17,16 +17,11 @@ from quebao.dictionary.speech import update_speech_texts
 from quebao.dictionary.workbook import read_workbook
 from quebao.idioms.derivation import inherit_from_main_entry
 from quebao.idioms.models import DictionaryName, Idiom
-
-__all__ = [
-    "MAX_PACKED_BYTES",
-    "MAX_UNPACKED_BYTES",
-    "LoadSummary",
-    "ProgressCallback",
-    "load_dictionary",
-]
+from quebao.pipeline.locks import wait_for_lock
+from quebao.resources import Resources
 
 BATCH_SIZE = 500
+LOAD_LOCK_TIMEOUT_SECONDS = 600
 PRECEDENCE = {DictionaryName.QUEBAO: 0, DictionaryName.CONCISED: 1, DictionaryName.IDIOMS: 2}
 
 # Takes the number of processed entries and the total number.
@@ -43,12 +38,24 @@ class LoadSummary:
     unchanged_count: int = 0
 
 
+@contextmanager
+def begin_load_session(resources: Resources) -> Iterator[Session]:
+    """Yield a session once other loads have committed. Row locks do not cover new entries."""
+    with (
+        wait_for_lock(
+            resources.engine, "load-dictionary", timeout_seconds=LOAD_LOCK_TIMEOUT_SECONDS
+        ),
+        resources.begin_session() as session,
+    ):
+        yield session
+
+
 def load_dictionary(
     session: Session, *, path: Path, report_progress: ProgressCallback | None = None
 ) -> LoadSummary:
     """Add and update the entries of the workbook at `path`, whose name gives the version.
 
-    Raises DictionaryFormatError before any write. The caller commits.
+    Raises DictionaryFormatError before any write. `begin_load_session` gives `session`.
     """
     workbook = read_workbook(path)
     parsed = parse_workbook(workbook)

@@ -4,7 +4,7 @@ import re
 
 # Polarity labels, citations, and hints on a character's reading.
 NOTE_PATTERN = re.compile(
-    r"(?<=。)(?:多[具含])?[褒貶]義。?|(?<=。)(?:語本|語出|典出)[^。]*。?|（.，音[^）]*）"
+    r"(?<=。)(?:多[具含])?[褒貶]義。?|(?<=。)(?:語或?[本出]|典出)[^。]*。?|（.，音[^）]*）"
 )
 SENTENCE_PATTERN = re.compile(r"[^。]+(?:。[」』）]*)?")
 

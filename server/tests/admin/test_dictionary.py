@@ -6,7 +6,7 @@ from sqlmodel import select, update
 
 from quebao.admin.models import DictionaryUpload, DictionaryUploadChunk
 from quebao.admin.services import uploads
-from quebao.dictionary.loader import MAX_PACKED_BYTES, MAX_UNPACKED_BYTES
+from quebao.dictionary.archive import MAX_PACKED_BYTES, MAX_UNPACKED_BYTES
 from quebao.middleware import MAX_BODY_BYTES
 from tests.admin.pages import open_page
 from tests.dictionary.workbooks import IDIOMS_FILE_NAME, build_main_row, write_workbook

@@ -1,7 +1,7 @@
 import pytest
 from fontTools.ttLib import TTFont
 
-from quebao.dictionary.loader import load_dictionary
+from quebao.dictionary.loader import begin_load_session, load_dictionary
 from quebao.idioms.models import Idiom
 from quebao.settings import SERVER_DIRECTORY
 from tests.dictionary.workbooks import CONCISED_FILE_NAME, IDIOMS_FILE_NAME, write_workbook
@@ -10,7 +10,7 @@ from tests.dictionary.workbooks import CONCISED_FILE_NAME, IDIOMS_FILE_NAME, wri
 @pytest.fixture
 def load_file(resources):
     def load(path, **options):
-        with resources.begin_session() as session:
+        with begin_load_session(resources) as session:
             return load_dictionary(session, path=path, **options)
 
     return load

@@ -1,3 +1,6 @@
+import time
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 
 from quebao.dictionary.loader import load_dictionary
@@ -175,3 +178,15 @@ def test_reports_progress_up_to_the_total(load_file, tmp_path):
     load_file(path, report_progress=lambda *counts: reports.append(counts))
 
     assert reports[-1] == (2, 2)
+
+
+def test_simultaneous_first_loads_add_each_entry_once(load_file, tmp_path):
+    path = write_workbook(tmp_path / LATER_FILE_NAME, [build_main_row(), build_variant_row()])
+
+    def load_with_delayed_commit(_):
+        return load_file(path, report_progress=lambda *_: time.sleep(0.5))
+
+    with ThreadPoolExecutor(2) as executor:
+        summaries = list(executor.map(load_with_delayed_commit, range(2)))
+
+    assert sorted(summary.added_count for summary in summaries) == [0, 2]

@@ -21,7 +21,7 @@ from quebao.admin.models import (
 from quebao.admin.services.audit import AuditTarget, record_action
 from quebao.clock import get_epoch_ms
 from quebao.dictionary.errors import DictionaryFormatError
-from quebao.dictionary.loader import LoadSummary, load_dictionary
+from quebao.dictionary.loader import LoadSummary, begin_load_session, load_dictionary
 from quebao.idioms.models import Idiom
 from quebao.idioms.service import build_dict_ref
 from quebao.resources import Resources
@@ -74,7 +74,7 @@ def load_pending_uploads(resources: Resources) -> None:
             _record_failure(resources, upload, error)
             continue
         try:
-            with resources.begin_session() as session:
+            with begin_load_session(resources) as session:
                 upload.summary = _convert_summary(_load_upload(session, upload))
                 _finish_upload(session, upload, UploadStatus.LOADED)
         except DictionaryFormatError as format_error:
