@@ -1,29 +1,26 @@
-from typing import Self
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, field_validator, model_validator
+from pydantic import AfterValidator, Field, model_validator
 
 from quebao.idioms.models import MAX_IDIOM_ID_LENGTH
 from quebao.reports.models import MAX_REPORT_TEXT_LENGTH, ReportReason
-from quebao.schemas import ApiModel
+from quebao.schemas import ApiModel, reject_nul
 from quebao.stories.models import STORY_ID_LENGTH
+
+StoryId = Annotated[str, Field(max_length=STORY_ID_LENGTH), AfterValidator(reject_nul)]
+IdiomId = Annotated[str, Field(max_length=MAX_IDIOM_ID_LENGTH), AfterValidator(reject_nul)]
+ReportText = Annotated[str, Field(max_length=MAX_REPORT_TEXT_LENGTH), AfterValidator(reject_nul)]
 
 
 class ReportRequest(ApiModel):
     """At least one of `storyId` and `idiomId` is required."""
 
     id: UUID
-    story_id: str | None = Field(default=None, max_length=STORY_ID_LENGTH)
-    idiom_id: str | None = Field(default=None, max_length=MAX_IDIOM_ID_LENGTH)
+    story_id: StoryId | None = None
+    idiom_id: IdiomId | None = None
     reason: ReportReason
-    text: str = Field(max_length=MAX_REPORT_TEXT_LENGTH)
-
-    @field_validator("story_id", "idiom_id", "text")
-    @classmethod
-    def reject_nul(cls, value: str | None) -> str | None:
-        if value is not None and "\0" in value:
-            raise ValueError("the value contains U+0000")
-        return value
+    text: ReportText
 
     @model_validator(mode="after")
     def require_target(self) -> Self:

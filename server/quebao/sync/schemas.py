@@ -3,7 +3,7 @@ from typing import Annotated, Literal
 from pydantic import AfterValidator, Field, PlainValidator, StrictBool, WithJsonSchema
 
 from quebao.idioms.models import MAX_IDIOM_ID_LENGTH
-from quebao.schemas import ApiModel
+from quebao.schemas import ApiModel, reject_nul
 from quebao.sync.models import WrongItemKind
 
 PAGE_SIZE = 500
@@ -13,12 +13,6 @@ MAX_MISS_COUNT = 1_000_000
 MAX_STREAK = 2
 # The last instant that a JavaScript Date can hold.
 MAX_EPOCH_MS = 8_640_000_000_000_000
-
-
-def _reject_nul(text: str) -> str:
-    if "\0" in text:
-        raise ValueError("character U+0000 is not allowed")
-    return text
 
 
 def _reject_padding(text: str) -> str:
@@ -42,14 +36,14 @@ EpochMs = Annotated[int, Field(strict=True, ge=0, le=MAX_EPOCH_MS)]
 IdiomId = Annotated[
     str,
     Field(min_length=1, max_length=MAX_IDIOM_ID_LENGTH),
-    AfterValidator(_reject_nul),
+    AfterValidator(reject_nul),
     AfterValidator(_reject_padding),
     _describe_text(MAX_IDIOM_ID_LENGTH),
 ]
 Note = Annotated[
     str,
     Field(max_length=MAX_NOTE_LENGTH),
-    AfterValidator(_reject_nul),
+    AfterValidator(reject_nul),
     _describe_text(MAX_NOTE_LENGTH),
 ]
 CollectionName = Literal["favorites", "wrongItems"]

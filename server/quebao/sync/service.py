@@ -1,4 +1,6 @@
 from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Generic
 
 from pydantic import ValidationError
 from sqlmodel import Session
@@ -15,6 +17,17 @@ from quebao.sync.schemas import (
     RejectedRecord,
 )
 from quebao.sync.storage import FAVORITES, WRONG_ITEMS, Collection, RecordKey
+
+# Per account and collection, tombstones included. It exceeds two wrong items for every idiom.
+MAX_RECORD_COUNT = 25_000
+
+
+@dataclass(frozen=True)
+class CollectionResult(Generic[Record]):
+    pushed: list[Record]
+    # The stored version of each distinct pushed record.
+    versions: list[StoredVersion[Record]]
+    rejected: list[RejectedRecord]
 
 
 def load_change_page(session: Session, *, account: Account, since: int) -> ChangePage:
@@ -41,32 +54,56 @@ def load_change_page(session: Session, *, account: Account, since: int) -> Chang
 
 def store_change_batch(session: Session, *, account: Account, batch: ChangeBatch) -> PushResult:
     """`account` must be locked, so that its sequence numbers commit in ascending order."""
-    favorites, rejected_favorites = _parse_records(FAVORITES, batch.favorites)
-    wrong_items, rejected_wrong_items = _parse_records(WRONG_ITEMS, batch.wrong_items)
-    favorite_versions = _store_records(session, account, FAVORITES, favorites)
-    wrong_item_versions = _store_records(session, account, WRONG_ITEMS, wrong_items)
+    favorites = _push_collection(session, account, FAVORITES, batch.favorites)
+    wrong_items = _push_collection(session, account, WRONG_ITEMS, batch.wrong_items)
     return PushResult(
-        favorites=[version.record for version in favorite_versions],
-        wrong_items=[version.record for version in wrong_item_versions],
-        overwritten_favorites=_list_overwritten(favorite_versions, favorites),
-        rejected=rejected_favorites + rejected_wrong_items,
+        favorites=[version.record for version in favorites.versions],
+        wrong_items=[version.record for version in wrong_items.versions],
+        overwritten_favorites=_list_overwritten(favorites.versions, favorites.pushed),
+        rejected=favorites.rejected + wrong_items.rejected,
+    )
+
+
+def _push_collection(
+    session: Session, account: Account, collection: Collection[Record], values: Sequence[object]
+) -> CollectionResult[Record]:
+    records_by_index, messages_by_index = _parse_records(collection, values)
+    stored: dict[RecordKey, StoredVersion[Record]] = {}
+    if records_by_index:
+        stored = collection.load_versions(
+            session, user_id=account.id, records=records_by_index.values()
+        )
+    keys_by_index = {index: collection.get_key(item) for index, item in records_by_index.items()}
+    new_keys = [key for key in dict.fromkeys(keys_by_index.values()) if key not in stored]
+    excess_keys = _find_excess_keys(session, account, collection, new_keys)
+    for index, key in keys_by_index.items():
+        if key in excess_keys:
+            del records_by_index[index]
+            messages_by_index[index] = f"the account is at the limit of {MAX_RECORD_COUNT} records"
+
+    records = list(records_by_index.values())
+    return CollectionResult(
+        pushed=records,
+        versions=_store_records(session, account, collection, records, stored),
+        rejected=[
+            RejectedRecord(collection=collection.name, index=index, message=message)
+            for index, message in sorted(messages_by_index.items())
+        ],
     )
 
 
 def _parse_records(
     collection: Collection[Record], values: Sequence[object]
-) -> tuple[list[Record], list[RejectedRecord]]:
-    records: list[Record] = []
-    rejected = []
+) -> tuple[dict[int, Record], dict[int, str]]:
+    """Return the valid records and the others' error messages, both by index in `values`."""
+    records: dict[int, Record] = {}
+    messages = {}
     for index, value in enumerate(values):
         try:
-            records.append(collection.record_type.model_validate(value))
+            records[index] = collection.record_type.model_validate(value)
         except ValidationError as error:
-            message = _describe_first_problem(error)
-            rejected.append(
-                RejectedRecord(collection=collection.name, index=index, message=message)
-            )
-    return records, rejected
+            messages[index] = _describe_first_problem(error)
+    return records, messages
 
 
 def _describe_first_problem(error: ValidationError) -> str:
@@ -74,14 +111,24 @@ def _describe_first_problem(error: ValidationError) -> str:
     return ": ".join([*map(str, problem["loc"]), problem["msg"]])
 
 
+def _find_excess_keys(
+    session: Session, account: Account, collection: Collection[Record], new_keys: list[RecordKey]
+) -> set[RecordKey]:
+    if not new_keys:
+        return set()
+    free_count = MAX_RECORD_COUNT - collection.count_records(session, user_id=account.id)
+    return set(new_keys[max(free_count, 0) :])
+
+
 def _store_records(
-    session: Session, account: Account, collection: Collection[Record], records: list[Record]
+    session: Session,
+    account: Account,
+    collection: Collection[Record],
+    records: list[Record],
+    stored: dict[RecordKey, StoredVersion[Record]],
 ) -> list[StoredVersion[Record]]:
     """Merge `records` into the account, and return the resulting version of each distinct one."""
-    if not records:
-        return []
     now = get_epoch_ms()
-    stored = collection.load_versions(session, user_id=account.id, records=records)
     merged: dict[RecordKey, StoredVersion[Record]] = {}
     for record in records:
         key = collection.get_key(record)

@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from typing import Any, Generic
 
-from sqlalchemy import RowMapping, Table, select
+from sqlalchemy import RowMapping, Table, func, select
 from sqlalchemy.dialects.mysql import insert
 from sqlmodel import Session
 
@@ -52,6 +52,10 @@ class Collection(Generic[Record]):
         )
         versions = [self._build_version(row) for row in rows.mappings()]
         return {self.get_key(version.record): version for version in versions}
+
+    def count_records(self, session: Session, *, user_id: str) -> int:
+        statement = select(func.count()).where(self.table.c.user_id == user_id)
+        return session.connection().execute(statement).scalar_one()
 
     def store_versions(
         self,
