@@ -6,7 +6,7 @@ from typing import NoReturn
 
 import typer
 from redis import RedisError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from quebao.resources import Resources, create_resources
 from quebao.settings import SettingsError, load_settings
@@ -28,6 +28,8 @@ def open_resources() -> Iterator[Resources]:
         yield resources
     except OperationalError as error:
         exit_with_error(f"DATABASE_URL {resources.engine.url}: {error.orig}")
+    except ProgrammingError as error:
+        exit_with_error(f"{error.orig}; check that `alembic upgrade head` has run")
     except RedisError as error:
         exit_with_error(f"REDIS_URL: {error}")
     finally:

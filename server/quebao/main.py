@@ -13,6 +13,7 @@ from quebao.health import router as health_router
 from quebao.idioms.router import CATALOG_TTL_SECONDS
 from quebao.idioms.router import router as idioms_router
 from quebao.leaderboard.router import router as leaderboard_router
+from quebao.logs import configure_logging
 from quebao.middleware import add_middleware
 from quebao.rate_limit import RateLimiter
 from quebao.reports.router import router as reports_router
@@ -67,6 +68,7 @@ def create_app(settings: Settings, token_verifier: TokenVerifier) -> FastAPI:
 
 
 def create_production_app() -> FastAPI:
+    configure_logging()
     settings = load_settings()
     reject_placeholder_secret(settings)
     return create_app(settings, create_token_verifier(settings))

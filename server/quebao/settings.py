@@ -1,9 +1,12 @@
 """Settings from the environment or `server/.env`. `docs/deployment.md` describes each one."""
 
+from contextlib import suppress
 from pathlib import Path
 
-from pydantic import Field, PositiveFloat, PositiveInt, SecretStr, ValidationError
+from pydantic import Field, PositiveFloat, PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 PLACEHOLDER_SECRET_PREFIX = "change-me"
@@ -20,7 +23,7 @@ class Settings(BaseSettings):
     model_config = ENVIRONMENT_CONFIG
 
     database_url: str
-    redis_url: str
+    redis_url: str = Field(pattern="^rediss?://")
     redis_key_prefix: str = "quebao:"
     session_secret: SecretStr = Field(min_length=32)
 
@@ -45,6 +48,14 @@ class Settings(BaseSettings):
     mail_username: str | None = None
     mail_password: SecretStr | None = None
     mail_from: str | None = None
+
+    @field_validator("database_url")
+    @classmethod
+    def check_database_url(cls, url: str) -> str:
+        with suppress(ArgumentError, ValueError):
+            if make_url(url).database:
+                return url
+        raise ValueError("expected mysql+pymysql://USER:PASSWORD@HOST:PORT/DATABASE")
 
 
 def load_settings() -> Settings:

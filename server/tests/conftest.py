@@ -16,6 +16,7 @@ from dev.verifier import StubTokenVerifier
 from quebao.main import create_app
 from quebao.resources import create_resources
 from quebao.tables import metadata
+from tests.builders import build_idiom_pair, build_story
 
 
 def pytest_runtest_setup(item):
@@ -71,6 +72,13 @@ def insert_rows(session):
         session.commit()
 
     return insert
+
+
+@pytest.fixture
+def story(insert_rows):
+    story = build_story()
+    insert_rows(*build_idiom_pair(), story)
+    return story
 
 
 @pytest.fixture

@@ -9,15 +9,25 @@ from dev.environment import build_process_environment
 from quebao.settings import SERVER_DIRECTORY
 
 
-def run_command(settings, *arguments, environment=None, stdin_text=None):
+def run_command(settings, *arguments, **options):
+    return _run_python(settings, ["-m", "quebao", *map(str, arguments)], **options)
+
+
+def run_script(settings, script, **options):
+    return _run_python(settings, ["-c", script], **options)
+
+
+def _run_python(settings, arguments, *, environment=None, stdin_text=None):
     return subprocess.run(
-        [sys.executable, "-m", "quebao", *map(str, arguments)],
+        [sys.executable, *arguments],
         cwd=SERVER_DIRECTORY,
         env=build_process_environment(settings) | (environment or {}),
         input=stdin_text,
         capture_output=True,
         text=True,
         timeout=300,
+        # Without a controlling terminal, a password prompt reads standard input.
+        start_new_session=True,
     )
 
 

@@ -34,3 +34,20 @@ def test_refused_login_names_the_variable_and_the_fix(settings):
 
     with pytest.raises(DevEnvironmentError, match=r"as nobody.*DATABASE_URL.*CREATE USER"):
         prepare_storage(refused)
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("DATABASE_URL", "app:hunter2@127.0.0.1/quebao"),
+        ("DATABASE_URL", "mysql://app:hunter2@127.0.0.1"),
+        ("REDIS_URL", ":hunter2@127.0.0.1"),
+    ],
+)
+def test_malformed_address_is_named_without_its_password(monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(SettingsError, match=name) as error_info:
+        load_settings()
+
+    assert "hunter2" not in str(error_info.value)

@@ -2,7 +2,6 @@ import pytest
 from fastapi.testclient import TestClient
 
 from tests.admin.pages import start_moderator_session
-from tests.builders import build_idiom_pair, build_story
 
 
 @pytest.fixture
@@ -14,10 +13,3 @@ def console(client, resources):
 def other_console(app, resources):
     client = TestClient(app, base_url="https://testserver")
     return start_moderator_session(client, resources, "jun@example.com")
-
-
-@pytest.fixture
-def story(insert_rows):
-    story = build_story()
-    insert_rows(*build_idiom_pair(), story)
-    return story

@@ -1,14 +1,12 @@
 import json
 import logging
-import subprocess
-import sys
 
 import pytest
 from fastapi.testclient import TestClient
 from pydantic import TypeAdapter, ValidationError
 
 from quebao.logs import JsonFormatter
-from quebao.settings import SERVER_DIRECTORY
+from tests.processes import run_script
 
 logger = logging.getLogger("quebao.test")
 
@@ -52,14 +50,24 @@ def test_log_has_no_query_header_or_body(client, read_entries):
     assert "secret" not in json.dumps(entry)
 
 
-def test_unhandled_exception_answers_with_the_request_id(app, read_entries):
+def request_failing_route(app):
     app.add_api_route("/failing", lambda: 1 / 0)
-
     with TestClient(app, raise_server_exceptions=False) as client:
-        response = client.get("/failing")
+        return client.get("/failing")
+
+
+def test_unhandled_exception_answers_in_the_common_error_shape(app):
+    response = request_failing_route(app)
+
+    message = f"request {response.headers['x-request-id']} failed"
+    assert response.status_code == 500
+    assert response.json() == {"code": "internal_server_error", "message": message}
+
+
+def test_unhandled_exception_is_logged_with_the_id_of_its_response(app, read_entries):
+    response = request_failing_route(app)
 
     [entry] = read_entries()
-    assert response.json()["code"] == "internal_server_error"
     assert (entry["status"], entry["request_id"]) == (500, response.headers["x-request-id"])
 
 
@@ -74,16 +82,14 @@ def test_validation_error_is_logged_without_its_input(read_entries):
     assert "secret" not in json.dumps(entry)
 
 
-def test_configured_logging_replaces_the_uvicorn_access_log():
+def test_production_app_replaces_the_uvicorn_access_log(settings):
     script = (
-        "import logging, uvicorn; from quebao.logs import configure_logging;"
-        "uvicorn.Config('unused'); configure_logging();"
+        "import logging, uvicorn;"
+        "uvicorn.Config('quebao.main:create_production_app', factory=True).load();"
         "logging.getLogger('uvicorn.access').info('GET /?token=secret');"
         "logging.getLogger('quebao').info('started')"
     )
 
-    result = subprocess.run(
-        [sys.executable, "-c", script], cwd=SERVER_DIRECTORY, capture_output=True, text=True
-    )
+    result = run_script(settings, script, environment={"SESSION_SECRET": "0" * 32})
 
     assert json.loads(result.stdout + result.stderr)["message"] == "started"
