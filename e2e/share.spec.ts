@@ -120,6 +120,24 @@ test('a long press leads to sharing the image and the link while offline', async
   expect(await readClipboard(page)).toContain(FIRST_STORY.sourceUrl);
 });
 
+test('the preview starts with the whole card in view', async ({ page }) => {
+  await openApp(page, SHARE_PATH);
+
+  const preview = page.getByTestId('share-preview');
+  await expect(preview.getByText('Quebao')).toBeInViewport();
+  await expect(preview.getByText('Written and paired by AI')).toBeInViewport();
+});
+
+test('zooming the preview leaves the image unchanged', async ({ page }) => {
+  await openApp(page, SHARE_PATH);
+  const expectedImage = await downloadImage(page);
+
+  await clickButton(page, 'Zoom in');
+  await expect(page.getByRole('button', { name: 'Show the whole card' })).not.toBeInViewport();
+
+  expect((await downloadImage(page)).equals(expectedImage)).toBe(true);
+});
+
 test('"Copy link" copies only the link', async ({ page }) => {
   await openApp(page, SHARE_PATH);
 

@@ -24,6 +24,11 @@ defineScene('share-preview', async ({ page, translate }) => {
   await writeFile(`screenshots/share-image/${language}.png`, image);
 });
 
+defineScene('share-zoomed', async ({ page, translate }) => {
+  await openApp(page, SHARE_PATH);
+  await clickButton(page, translate('share.zoomIn'));
+});
+
 defineScene('share-negative', async ({ page, translate }) => {
   await openApp(page, SHARE_PATH);
   await page.getByRole('radio', { name: translate('common.polarity.negative') }).click();

@@ -15,7 +15,7 @@ import { Icon } from '@/ui/Icon';
 import { layout } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { createStyles } from '@/ui/theme';
-import { radius, spacing } from '@/ui/tokens';
+import { MAX_CHROME_FONT_SCALE, radius, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
 import { FieldLabel } from './FieldLabel';
@@ -62,7 +62,12 @@ export function ReasonPicker({ value, hasError, onChange }: ReasonPickerProps): 
                 color={isSelected ? 'onLink' : 'link'}
                 size={20}
               />
-              <Text variant="bodyBold" color={isSelected ? 'onLink' : 'text'} style={layout.shrink}>
+              <Text
+                variant="bodyBold"
+                color={isSelected ? 'onLink' : 'text'}
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                style={layout.shrink}
+              >
                 {label}
               </Text>
             </Touchable>
@@ -77,9 +82,10 @@ const useStyles = createStyles((palette) => ({
   picker: { gap: spacing.sm },
   option: {
     flexGrow: 1,
-    minWidth: '48%',
-    maxWidth: '100%',
+    flexBasis: '40%',
+    alignSelf: 'stretch',
     padding: spacing.md,
+    paddingRight: spacing.xs,
     borderRadius: radius.chip,
     backgroundColor: palette.primarySurface,
   },

@@ -1,17 +1,16 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LAYOUT_WIDTH, type SideSelection } from '@/core/sharing';
 import type { Story } from '@/core/stories';
 import { useTranslate } from '@/i18n/translate';
 import { layout } from '@/ui/layout';
 import { SegmentedControl } from '@/ui/SegmentedControl';
-import { SpeechBubble } from '@/ui/SpeechBubble';
-import { Text } from '@/ui/Text';
 import { createStyles } from '@/ui/theme';
-import { radius, spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/tokens';
 
 import { ShareImage } from './image/ShareImage';
+import { ImageViewer } from './ImageViewer';
 import { ShareActions } from './ShareActions';
 import { buildShareMessage } from './shareMessage';
 import { useCardSharing } from './useCardSharing';
@@ -24,7 +23,6 @@ export function SharePreview({ story }: { story: Story }): ReactNode {
   const imageRef = useRef<View>(null);
   const message = buildShareMessage(story, selection, translate);
   const sharing = useCardSharing({ imageRef, layoutHeight, message });
-  const scale = (useWindowDimensions().width - 2 * spacing.lg) / LAYOUT_WIDTH;
   const image = <ShareImage story={story} selection={selection} />;
 
   return (
@@ -57,19 +55,7 @@ export function SharePreview({ story }: { story: Story }): ReactNode {
             />
           </View>
         )}
-        <ScrollView testID="share-preview" contentContainerStyle={styles.scrollContent}>
-          <View style={[styles.frame, { height: Math.floor(layoutHeight * scale) }]}>
-            <View style={[styles.image, { transform: [{ scale }] }]}>{image}</View>
-          </View>
-          <SpeechBubble background="primary" style={styles.message}>
-            <Text variant="label" color="onPrimaryMuted">
-              {translate('share.messageLabel')}
-            </Text>
-            <Text variant="pinyin" color="onPrimary" style={styles.messageText}>
-              {message}
-            </Text>
-          </SpeechBubble>
-        </ScrollView>
+        <ImageViewer image={image} layoutHeight={layoutHeight} message={message} />
         <ShareActions sourceUrl={story.sourceUrl} {...sharing} />
       </View>
     </View>
@@ -77,12 +63,8 @@ export function SharePreview({ story }: { story: Story }): ReactNode {
 }
 
 const useStyles = createStyles((palette) => ({
-  captureArea: { overflow: 'hidden', margin: spacing.xs },
-  image: { position: 'absolute', width: LAYOUT_WIDTH, transformOrigin: 'left top' },
+  captureArea: { overflow: 'hidden' },
+  image: { position: 'absolute', width: LAYOUT_WIDTH },
   content: { flex: 1, backgroundColor: palette.primaryDark },
   sidePicker: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  scrollContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  frame: { overflow: 'hidden', borderRadius: radius.button },
-  message: { gap: spacing.xs, padding: spacing.lg },
-  messageText: { lineHeight: 23 },
 }));

@@ -48,7 +48,7 @@ export function useCardSharing({ imageRef, layoutHeight, message }: CardContent)
       await cardSharer.shareCard(mode === 'imageOnly' ? { imageUri } : { imageUri, message });
     } catch {
       if (!imageRef.current) return;
-      const action = { label: translate('common.retry'), onPress: () => shareCard(mode) };
+      const action = { label: translate('common.retry'), onPress: () => void shareCard(mode) };
       failureToastRef.current = { kind: 'warning', message: translate('share.failed'), action };
       showToast(failureToastRef.current);
     } finally {

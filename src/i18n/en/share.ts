@@ -2,6 +2,8 @@ export const share = {
   title: 'Share this card',
   sides: 'Sides to share',
   bothSides: 'Both',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Show the whole card',
   imageOnly: 'Image only',
   copyLink: 'Copy link',
   linkCopied: 'Link copied',

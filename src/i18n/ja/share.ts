@@ -5,6 +5,8 @@ export const share: Translation<typeof source> = {
   title: 'カードを共有',
   sides: '共有する面',
   bothSides: '両面',
+  zoomIn: '拡大',
+  zoomOut: 'カード全体を表示',
   imageOnly: '画像のみ',
   copyLink: 'リンクをコピー',
   linkCopied: 'リンクをコピーしました',

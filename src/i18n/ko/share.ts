@@ -5,6 +5,8 @@ export const share: Translation<typeof source> = {
   title: '카드 공유',
   sides: '공유할 면',
   bothSides: '양면',
+  zoomIn: '확대',
+  zoomOut: '카드 전체 보기',
   imageOnly: '이미지만',
   copyLink: '링크 복사',
   linkCopied: '링크를 복사했어요',

@@ -5,6 +5,8 @@ export const share: Translation<typeof source> = {
   title: '分享這張卡片',
   sides: '要分享的版本',
   bothSides: '兩面',
+  zoomIn: '放大',
+  zoomOut: '顯示整張卡片',
   imageOnly: '只傳圖片',
   copyLink: '複製連結',
   linkCopied: '已複製連結',
