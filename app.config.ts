@@ -19,7 +19,12 @@ export function buildConfig(assetDirectory: string): ExpoConfig {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: getImagePath('icon.png'),
-    ios: { bundleIdentifier: APPLICATION_ID, usesAppleSignIn: true },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      usesAppleSignIn: true,
+      // The share sheet's "Save Image" needs this.
+      infoPlist: { NSPhotoLibraryAddUsageDescription: 'Saves the news card to your photos.' },
+    },
     android: {
       package: APPLICATION_ID,
       adaptiveIcon: {
@@ -32,7 +37,17 @@ export function buildConfig(assetDirectory: string): ExpoConfig {
         'android.permission.SYSTEM_ALERT_WINDOW',
       ],
     },
-    locales: { 'zh-Hant': { ios: { CFBundleDisplayName: '鵲報' }, android: { app_name: '鵲報' } } },
+    locales: {
+      'zh-Hant': {
+        ios: {
+          CFBundleDisplayName: '鵲報',
+          NSPhotoLibraryAddUsageDescription: '用來把新聞卡片存入你的照片。',
+        },
+        android: { app_name: '鵲報' },
+      },
+      ko: { ios: { NSPhotoLibraryAddUsageDescription: '뉴스 카드를 사진에 저장합니다.' } },
+      ja: { ios: { NSPhotoLibraryAddUsageDescription: 'ニュースカードを写真に保存します。' } },
+    },
     plugins: [
       ['expo-router', { sitemap: false }],
       [

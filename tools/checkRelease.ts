@@ -8,8 +8,11 @@ const OUTPUT_DIRECTORY = 'dist';
 const MAX_BUNDLE_BYTES = 10_000_000;
 const TOOLING_SOURCE = /^\/?(dev|test|e2e|tools)\//;
 const ANDROID_PERMISSIONS = ['INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE'];
-// expo-dev-client adds this one, and removes it from release builds.
-const IOS_USAGE_DESCRIPTIONS = ['NSLocalNetworkUsageDescription'];
+const IOS_USAGE_DESCRIPTIONS = [
+  'NSPhotoLibraryAddUsageDescription',
+  // expo-dev-client adds this one, and removes it from release builds.
+  'NSLocalNetworkUsageDescription',
+];
 
 interface NativeConfig {
   ios: { infoPlist: Record<string, unknown> };

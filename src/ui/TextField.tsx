@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { Text } from './Text';
 import { createStyles, useTheme } from './theme';
-import { radius, spacing } from './tokens';
+import { MAX_CHROME_FONT_SCALE, radius, spacing } from './tokens';
 
 // `value` and `maxLength` both break Zhuyin, Korean and Japanese composition.
 export interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLength'> {
@@ -33,6 +33,7 @@ export function LengthCounter({ length, limit }: { length: number; limit: number
       variant="label"
       language="en"
       align="right"
+      maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
       color={length > limit ? 'incorrectText' : 'textMuted'}
     >
       {length} / {limit}
