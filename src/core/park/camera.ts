@@ -33,12 +33,16 @@ export interface CameraPose {
 /** Zooming changes the focal length, so the camera never enters the scenery. */
 export const CAMERA_DISTANCE = 22;
 export const DEFAULT_ORBIT: Orbit = { yaw: 0, pitch: 0.52, zoom: 1 };
-export const MIN_ORBIT: Orbit = { yaw: -0.45, pitch: 0.42, zoom: 0.9 };
-export const MAX_ORBIT: Orbit = { yaw: 0.45, pitch: 0.66, zoom: 1.8 };
+export const MIN_ORBIT: Orbit = { yaw: -0.4, pitch: 0.42, zoom: 0.9 };
+export const MAX_ORBIT: Orbit = { yaw: 0.4, pitch: 0.66, zoom: 1.8 };
 
 const RADIANS_PER_POINT = 0.004;
-const OVERVIEW = { target: { x: 0, y: 0.8, z: 2.2 }, width: 10.3, height: 14.4, screenY: 0.6 };
-const MIN_CLOSE_UP_HEIGHT = 1.9;
+const OVERVIEW = { target: { x: 0, y: 0.8, z: 2.2 }, width: 10.3, height: 14.7, screenY: 0.585 };
+const TARGET_SHIFT_PER_RADIAN = 3;
+// A short screen gives the close-up a smaller share, since the bubble above it cannot shrink.
+const CLOSE_UP = { screenFraction: 0.55, reservedHeight: 90, fillFraction: 0.83, centerY: 0.55 };
+/** In world units. It keeps an animal smaller on screen than a person. */
+const MIN_SUBJECT_HEIGHT = 1.9;
 
 export function rotateOrbit(orbit: Orbit, drag: ScreenPoint): Orbit {
   return {
@@ -61,7 +65,8 @@ export function getOverviewPose({ yaw, pitch, zoom }: Orbit, viewport: Viewport)
   return {
     yaw,
     pitch,
-    target: OVERVIEW.target,
+    // The sideways shift keeps the animals in the foreground on screen while the view turns.
+    target: { ...OVERVIEW.target, x: -yaw * TARGET_SHIFT_PER_RADIAN },
     scale: zoom * Math.min(viewport.width / OVERVIEW.width, visibleHeight / OVERVIEW.height),
     targetScreenY: visibleHeight * OVERVIEW.screenY,
   };
@@ -69,7 +74,9 @@ export function getOverviewPose({ yaw, pitch, zoom }: Orbit, viewport: Viewport)
 
 /** The height of the strip above `bottomInset` in which a close-up shows its character. */
 export function getCloseUpHeight(viewport: Viewport): number {
-  return (viewport.height - viewport.bottomInset) * 0.55 - 90;
+  return (
+    (viewport.height - viewport.bottomInset) * CLOSE_UP.screenFraction - CLOSE_UP.reservedHeight
+  );
 }
 
 export function getCloseUpPose(
@@ -82,8 +89,8 @@ export function getCloseUpPose(
     yaw,
     pitch,
     target: subject.center,
-    scale: (0.88 * stripHeight) / Math.max(subject.height, MIN_CLOSE_UP_HEIGHT),
-    targetScreenY: viewport.height - viewport.bottomInset - stripHeight * 0.55,
+    scale: (CLOSE_UP.fillFraction * stripHeight) / Math.max(subject.height, MIN_SUBJECT_HEIGHT),
+    targetScreenY: viewport.height - viewport.bottomInset - stripHeight * CLOSE_UP.centerY,
   };
 }
 

@@ -20,7 +20,7 @@ import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import type { Greeting } from './useGreeting';
 
-const TAIL_SIZE = 20;
+const TAIL_SIZE = 24;
 /** In a shorter window, the bubble omits the greeting line and sets the idiom smaller. */
 const MIN_REGULAR_HEIGHT = 660;
 // The gutter and the bubble's padding, on both sides.
@@ -65,6 +65,7 @@ export function GreetingBubble({
         key={idiom.id}
         tabIndex={0}
         alwaysBounceVertical={false}
+        persistentScrollbar
         contentContainerStyle={styles.idiom}
       >
         <RubyIdiom

@@ -47,7 +47,7 @@ export function buildGlowGeometry(lampPositions: Vector3Tuple[]): BufferGeometry
     radius: 1.05,
     drift: 0,
   }));
-  const stars = scatterPoints(150, [0, 6.5, -17.9], [44, 7, 0]).map((position, index) => ({
+  const stars = scatterPoints(150, [0, 7, -17.9], [44, 5.2, 0]).map((position, index) => ({
     position,
     color: GLOW_COLORS.star,
     radius: 0.05 + 0.02 * (index % 3),

@@ -53,6 +53,10 @@ export function transformParts(parts: Part[], transform: Transform): Part[] {
   return parts.map((part) => ({ ...part, matrix: matrix.clone().multiply(part.matrix) }));
 }
 
+export function applyEmission(parts: Part[], emission: number): Part[] {
+  return parts.map((part) => ({ ...part, emission }));
+}
+
 /** Returns `parts` and their mirror images across x = 0. */
 export function mirrorParts(parts: Part[]): Part[] {
   return [...parts, ...transformParts(parts, { scale: [-1, 1, 1] })];

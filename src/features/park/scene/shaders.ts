@@ -78,7 +78,7 @@ function buildFragmentShader(body: string): string {
 
 export const FRAGMENT_SHADERS = {
   sky: buildFragmentShader(/* glsl */ `
-    float sunDistance = distance(vPosition.xy, vec2(-2.6, 3.9));
+    float sunDistance = distance(vPosition.xy, vec2(-2.4, 3.5));
     float halo = 0.35 * (1.0 - smoothstep(0.4, 2.2, sunDistance));
     float disc = 1.0 - smoothstep(0.78, 0.81, sunDistance);
     gl_FragColor = vec4(mix(getSkyColor(vPosition.y), sunColor, max(disc, halo * halo * 2.4)), 1.0);
@@ -109,7 +109,7 @@ export const FRAGMENT_SHADERS = {
   character: buildFragmentShader(/* glsl */ `
     vec3 normal = normalize(vNormal);
     float exposure = smoothstep(0.0, 0.3, dot(normal, normalize(vec3(-0.5, 0.65, 0.6))));
-    vec3 light = mix(ambientLight + 0.07, directLight, exposure);
+    vec3 light = mix(ambientLight + 0.04, directLight + 0.1 * glowIntensity, exposure);
     vec3 fillLight = vec3(0.47, 0.37, 0.1) * glowIntensity + 0.3 * getLamplight(normal);
     gl_FragColor = vec4(vSurface.rgb * (light + fillLight), 1.0);
   `),

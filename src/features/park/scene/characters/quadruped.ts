@@ -28,12 +28,12 @@ function buildLegs({ furColor, accentColor }: Coat): Limb[] {
     getRotation: (motion) => [getStrideAngle(motion, direction), 0, 0],
   });
   const wavingLeg: Limb = {
-    pivot: [0.19, 0.41, 0.22],
+    pivot: [0.19, 0.41, 0.26],
     parts,
     getRotation: (motion) => [
       getStrideAngle(motion, 1),
-      -0.9 * motion.speakWeight,
-      2.1 * motion.speakWeight + 0.35 * motion.greetWeight * Math.sin(motion.timeSeconds * 16),
+      -0.6 * motion.speakWeight,
+      1.85 * motion.speakWeight + 0.35 * motion.greetWeight * Math.sin(motion.timeSeconds * 16),
     ],
   };
   return [

@@ -61,8 +61,10 @@ export function createCharacterRig(id: CharacterId, { createMesh }: MeshFactory)
 
     const { hopHeight, bowAngle, bodyYaw } = model.greeting;
     const hopWeight = Math.abs(Math.sin(greetingProgress * 2 * Math.PI));
+    // A bow lifts the body, so that the front of the robe stays above the floor.
+    const bowLift = 0.4 * bowAngle * greetWeight;
     body.position.y =
-      hopHeight * hopWeight + 0.03 * walkWeight * Math.abs(Math.sin(timeSeconds * 9));
+      bowLift + hopHeight * hopWeight + 0.03 * walkWeight * Math.abs(Math.sin(timeSeconds * 9));
     body.rotation.set(bowAngle * greetWeight, bodyYaw * speakWeight, 0);
     body.scale.y = 1 + 0.018 * Math.sin(timeSeconds * 2.2);
 

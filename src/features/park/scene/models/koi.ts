@@ -1,5 +1,5 @@
 import { GARDEN_COLORS as COLORS } from '../../colors';
-import { mirrorParts, type Part } from '../parts';
+import { applyEmission, mirrorParts, type Part } from '../parts';
 import { createBlade, createDisc } from '../primitives';
 
 /** A flat fish that faces z. Later parts cover earlier ones, and the tail starts at the origin. */
@@ -16,5 +16,8 @@ export function buildKoi(bodyColor: string, patchColor: string): { body: Part[];
     createDisc(patchColor, [0.06, 1, 0.09], [0.02, 0, 0.26]),
   ];
   const tail = mirrorParts([createBlade(bodyColor, [0.06, 1, 0.14], [0, 0, 0.04], [0, 2.7, 0])]);
-  return { body: [...fins, ...trunk, ...patches], tail };
+  return {
+    body: applyEmission([...fins, ...trunk, ...patches], 0.3),
+    tail: applyEmission(tail, 0.3),
+  };
 }

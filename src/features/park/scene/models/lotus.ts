@@ -1,7 +1,7 @@
 import { CircleGeometry } from 'three';
 
 import { GARDEN_COLORS as COLORS } from '../../colors';
-import { createPart, type Part, repeatRadially } from '../parts';
+import { applyEmission, createPart, type Part, repeatRadially } from '../parts';
 import { createBlade, createOctahedron } from '../primitives';
 
 const PAD_SHAPE = new CircleGeometry(1, 10, 0, 2 * Math.PI - 0.5).rotateX(-Math.PI / 2);
@@ -29,5 +29,5 @@ export function buildLotus(): Part[] {
   );
   const petals = [...repeatRadially([outerPetal], 8), ...repeatRadially([innerPetal], 6)];
   const seedPod = createOctahedron(COLORS.gold, 0.08, [0, 0.26, 0]);
-  return [...pads, ...[...petals, seedPod].map((part) => ({ ...part, emission: 0.4 }))];
+  return [...pads, ...applyEmission([...petals, seedPod], 0.4)];
 }

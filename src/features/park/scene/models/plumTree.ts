@@ -3,7 +3,7 @@ import { Vector3, type Vector3Tuple } from 'three';
 import type { Random } from '@/core/random';
 
 import { GARDEN_COLORS as COLORS } from '../../colors';
-import { createRange, type Part } from '../parts';
+import { applyEmission, createRange, type Part } from '../parts';
 import { createIcosahedron, createIcosphere, createRod } from '../primitives';
 
 const KNEE: Vector3Tuple = [-0.18, 0.75, 0];
@@ -46,7 +46,7 @@ export function buildPlumTree(random: Random): Part[] {
         0,
       ]);
     });
-    const blossoms = [crown, ...sprays].map((part) => ({ ...part, emission: 0.13 }));
+    const blossoms = applyEmission([crown, ...sprays], 0.13);
     return [branch, ...blossoms];
   });
   return [...trunk, ...boughs];

@@ -33,7 +33,7 @@ export function getShoreline(offset: number): Vector3[] {
 
 /** It is larger than the pond, and shows through the hole in the lawn. */
 export function buildWater(): Part[] {
-  return [createDisc(COLORS.water, [4.2, 1, 5.2], [1.2, 0, 1.4])];
+  return [createDisc(COLORS.water, [4.6, 1, 5.4], [1.2, 0, 1.4])];
 }
 
 export function buildShore(): Part[] {

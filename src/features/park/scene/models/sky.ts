@@ -7,7 +7,7 @@ const SKY_Z = -18;
 const PUFF_SHAPE = new CircleGeometry(1, 10, 0, Math.PI);
 // prettier-ignore
 const CLOUDS: [x: number, y: number, scale: number][] = [
-  [-17, 4.2, 1], [-11.5, 4.8, 0.8], [-6, 4.7, 0.75], [-1.3, 3.25, 0.8], [1.6, 4.8, 0.6], [6.2, 4.4, 0.9], [12, 4.6, 1], [17, 4, 0.8],
+  [-17, 4.2, 1], [-11.5, 4.8, 0.8], [-6, 4.7, 0.75], [-1.3, 2.85, 0.7], [1.6, 4.8, 0.6], [6.2, 4.4, 0.9], [12, 4.6, 1], [17, 4, 0.8],
 ];
 
 /** The shader draws the gradient and the sun on this plane. */
