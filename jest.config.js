@@ -9,7 +9,11 @@ const ES_MODULE_PACKAGES = [
 
 const sharedOptions = {
   roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // The build that Metro bundles; Jest would take the deprecated CommonJS one.
+    '^three$': '<rootDir>/node_modules/three/build/three.module.js',
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
     '/node_modules/@react-native/babel-preset/',

@@ -6,7 +6,8 @@ import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist';
 const MAX_BUNDLE_BYTES = 10_000_000;
-const TOOLING_SOURCE = /^\/?(dev|test|e2e|tools)\//;
+// three's CommonJS build calls a function that only Node has.
+const FORBIDDEN_SOURCE = /^\/(dev|test|e2e|tools)\/|three\.cjs$/;
 const ANDROID_PERMISSIONS = ['INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE'];
 const IOS_USAGE_DESCRIPTIONS = [
   'NSPhotoLibraryAddUsageDescription',
@@ -39,7 +40,7 @@ function checkBundle(platform: string, bundlePath: string): void {
   );
   ok(sources.includes('/src/App.tsx'), `the ${platform} source map does not list /src/App.tsx`);
   deepEqual(
-    sources.filter((source) => TOOLING_SOURCE.test(source)),
+    sources.filter((source) => FORBIDDEN_SOURCE.test(source)),
     [],
   );
   ok(

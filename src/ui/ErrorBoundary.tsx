@@ -1,7 +1,9 @@
 import { Component, type ReactNode } from 'react';
 
 interface ErrorBoundaryProps {
-  renderFallback: (retry: () => void) => ReactNode;
+  /** Without it, nothing is rendered after an error. */
+  renderFallback?: (retry: () => void) => ReactNode;
+  onError?: () => void;
   children: ReactNode;
 }
 
@@ -12,10 +14,14 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasFailed: bo
     return { hasFailed: true };
   }
 
+  componentDidCatch(): void {
+    this.props.onError?.();
+  }
+
   render(): ReactNode {
     const { renderFallback, children } = this.props;
     return this.state.hasFailed
-      ? renderFallback(() => this.setState({ hasFailed: false }))
+      ? renderFallback?.(() => this.setState({ hasFailed: false }))
       : children;
   }
 }

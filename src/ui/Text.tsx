@@ -66,6 +66,7 @@ export function Text({
     <NativeText
       allowFontScaling={allowFontScaling}
       maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="hangul-word"
       accessibilityLanguage={VARIANTS[variant].face === FACES.kai ? 'zh-TW' : undefined}
       style={[variantStyle, { color: palette[color], textAlign: align }, style]}
       {...props}

@@ -10,7 +10,7 @@ export function FeedAd({ style }: Pick<AdSlotProps, 'style'>): ReactNode {
   const audience = useSettings((settings) => (settings.studentMode ? 'general' : 'unrestricted'));
   // The key discards an ad that was loaded for the other audience.
   return (
-    <ErrorBoundary key={audience} renderFallback={() => null}>
+    <ErrorBoundary key={audience}>
       <AdSlot audience={audience} style={style} />
     </ErrorBoundary>
   );

@@ -3,12 +3,12 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { getCloseUpHeight, type Viewport } from '@/core/park/camera';
 import { useTranslate } from '@/i18n/translate';
+import { ErrorBoundary } from '@/ui/ErrorBoundary';
 import { Header } from '@/ui/Header';
 import { Screen } from '@/ui/Screen';
 import { radius } from '@/ui/tokens';
 
 import type { GardenStatus } from './GardenController';
-import { GardenErrorBoundary } from './GardenErrorBoundary';
 import { FlatCloseUp, GardenFailure, GardenSkeleton } from './GardenStates';
 import { GardenView } from './GardenView';
 import { GreetingBubble } from './GreetingBubble';
@@ -37,14 +37,14 @@ export function ParkScreen(): ReactNode {
       />
       <View testID="park-viewport" onLayout={updateViewport} style={styles.viewport}>
         {viewport && status !== 'failed' && (
-          <GardenErrorBoundary onError={() => setStatus('failed')}>
+          <ErrorBoundary onError={() => setStatus('failed')}>
             <GardenView
               viewport={viewport}
               greeting={greeting}
               onSelect={selectCharacter}
               onStatusChange={setStatus}
             />
-          </GardenErrorBoundary>
+          </ErrorBoundary>
         )}
         <View style={styles.overlay}>
           {!greeting && status === 'loading' && <GardenSkeleton />}
