@@ -20,12 +20,18 @@ export const ENTRY = buildIdiom({
 export const ENTRY_PATH = `/idiom/${ENTRY.id}`;
 export const EXAMPLE_TRANSLATION = ENTRY.examplesByLang.en[0];
 
+/** react-query notifies its observers in a later task, whose render can start more queries. */
 export async function waitForQueries() {
-  do {
+  let hasUpdate = true;
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type === 'updated') hasUpdate = true;
+  });
+  while (hasUpdate) {
     await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-    // react-query notifies its observers in a later task, whose render can start more queries.
+    hasUpdate = false;
     await act(() => new Promise((resolve) => setTimeout(resolve)));
-  } while (queryClient.isFetching() > 0);
+  }
+  unsubscribe();
 }
 
 /** Serves `ENTRY` with `overrides`, and launches the app on it. */

@@ -8,6 +8,7 @@ import type { IdiomSummary } from '@/api/generated/types.gen';
 import type { LocalizedText } from '@/core/languages';
 import { useTranslate } from '@/i18n/translate';
 import { IconButton, type IconButtonProps } from '@/ui/IconButton';
+import { layout } from '@/ui/layout';
 import { showToast } from '@/ui/toast';
 
 import { useSpeech } from './useSpeech';
@@ -23,6 +24,7 @@ export function SpeakButton({
   content,
   icon = Volume2,
   isFilled,
+  style,
   ...props
 }: SpeakButtonProps): ReactNode {
   const translate = useTranslate();
@@ -35,7 +37,7 @@ export function SpeakButton({
         accessible={false}
         tabIndex={-1}
         onPress={() => showToast({ kind: 'warning', message: hint })}
-        style={styles.hintTarget}
+        style={[layout.center, styles.hintTarget, style]}
       >
         <IconButton {...props} disabled icon={VolumeOff} accessibilityHint={hint} />
       </Pressable>
@@ -48,6 +50,7 @@ export function SpeakButton({
       isFilled={isPlaying || isFilled}
       label={isPlaying ? translate('speech.stop') : props.label}
       onPress={togglePlayback}
+      style={style}
     />
   );
 }
