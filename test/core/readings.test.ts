@@ -22,8 +22,8 @@ it('gives a comma no syllable', () => {
 it('treats a character outside the BMP as one character', () => {
   const [first] = alignReading({
     text: '𠟃足適履',
-    zhuyin: 'ㄐㄧㄝˊ ㄗㄨˊ ㄕˋ ㄌㄩˇ',
-    pinyin: 'jié zú shì lǚ',
+    zhuyin: 'ㄗㄨㄣˇ ㄗㄨˊ ㄕˋ ㄌㄩˇ',
+    pinyin: 'zǔn zú shì lǚ',
   });
 
   expect(first.character).toBe('𠟃');

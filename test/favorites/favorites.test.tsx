@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { favorites } from '@/storage/favorites';
+import { discardedNotes } from '@/storage/discardedNotes';
+import { editFavorite, favorites } from '@/storage/favorites';
 import { loadOwner } from '@/storage/ownerSwitch';
 
 import { buildFavorite } from '../builders';
@@ -45,6 +46,17 @@ it('restores the note on undo', async () => {
   await pressButton('Undo');
 
   expect(screen.getByText('móu, not miù')).toBeOnTheScreen();
+});
+
+it('keeps both notes when a new one was written before the undo', async () => {
+  await renderFavorites();
+  await deleteWithScreenReader();
+  await act(() => editFavorite({ idiomId: '未雨綢繆', note: 'newer', deleted: false }));
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('newer')).toBeOnTheScreen();
+  expect(discardedNotes.listRecords()).toMatchObject([{ note: 'móu, not miù' }]);
 });
 
 it('narrows the list to the search', async () => {

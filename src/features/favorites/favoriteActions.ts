@@ -1,4 +1,6 @@
+import type { Favorite } from '@/core/favorites';
 import { translateMessage } from '@/i18n/translate';
+import { discardedNotes } from '@/storage/discardedNotes';
 import { editFavorite, favorites } from '@/storage/favorites';
 import { showToast } from '@/ui/toast';
 
@@ -18,10 +20,14 @@ export function removeFavorite(idiomId: string): void {
     }),
     action: {
       label: translateMessage('common.undo'),
-      onPress: () => {
-        // A note written since the removal is newer than the one that the undo would restore.
-        if (!favorites.getRecord(idiomId)?.note) void editFavorite(removed);
-      },
+      onPress: () => undoRemoval(removed),
     },
   });
+}
+
+/** A note written since the removal stays, and Idiom Detail offers the removed one beside it. */
+function undoRemoval(removed: Favorite): void {
+  const { idiomId, note, updatedAt } = removed;
+  if (!favorites.getRecord(idiomId)?.note) void editFavorite(removed);
+  else if (note) void discardedNotes.putRecords([{ idiomId, note, updatedAt }]);
 }
