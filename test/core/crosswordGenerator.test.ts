@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { type Board, getCharacter, getLayoutKey, listCells } from '@/core/crossword/board';
 import { findNewBoard, generateBoard } from '@/core/crossword/generator';
@@ -136,7 +136,7 @@ describe('findNewBoard', () => {
 describe('listViolations', () => {
   it.each([
     ['spacing', { row: 0, col: 4, dir: 'across' }],
-    ['spacing', { row: 2, col: 4, dir: 'down' }],
+    ['overlap', { row: 2, col: 4, dir: 'down' }],
     ['bounds', { row: 7, col: 5, dir: 'across' }],
     ['connectivity', { row: 7, col: 0, dir: 'across' }],
   ])('reports %s for a word at %o', (rule, placement) => {

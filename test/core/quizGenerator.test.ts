@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { generateQuiz, getQuestionId, getStoryId } from '@/core/quiz/generator';
 import type { Question } from '@/core/quiz/questions';

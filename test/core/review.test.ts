@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { generateReview, listReviewEntries, selectReviewEntries } from '@/core/quiz/review';
 import { applyCorrectReview, type WrongItem } from '@/core/wrongItems';
@@ -86,4 +86,15 @@ it('selects only the requested idioms while one is uncleared', () => {
   const items = [buildWrongItem(), buildWrongItem({ refId: '水到渠成' })];
 
   expect(listSelectedIds(items, ['水到渠成'])).toEqual(['水到渠成']);
+});
+
+it('offers only Chinese meanings for an untranslated idiom, so its own does not stand out', () => {
+  const idioms = IDIOMS.map((idiom, index) =>
+    index < 4 ? { ...idiom, meaningByLang: {} } : idiom,
+  );
+  const source = { ...buildSource({ stories: [], idioms }), findExamples: () => undefined };
+
+  const [question] = generateReview(listReviewEntries([buildWrongItem()], idioms), source, 1);
+
+  expect(new Set(question.options)).toEqual(new Set(idioms.slice(0, 4)));
 });

@@ -22,12 +22,12 @@ function getDistance(first: Cell, second: Cell): number {
   return Math.abs(first.row - second.row) + Math.abs(first.col - second.col);
 }
 
-function getRelation(first: Word, second: Word): 'apart' | 'crossing' | 'conflict' {
+function getRelation(first: Word, second: Word): 'apart' | 'touching' | 'crossing' | 'conflict' {
   const pairs = listWordCells(first).flatMap((cell) =>
     listWordCells(second).map((other) => ({ cell, other, distance: getDistance(cell, other) })),
   );
   const shared = pairs.find(({ distance }) => distance === 0);
-  if (!shared) return pairs.some(({ distance }) => distance === 1) ? 'conflict' : 'apart';
+  if (!shared) return pairs.some(({ distance }) => distance === 1) ? 'touching' : 'apart';
   const isCrossing = first.dir !== second.dir && shared.cell.character === shared.other.character;
   return isCrossing ? 'crossing' : 'conflict';
 }
@@ -43,14 +43,16 @@ function isConnected(words: readonly Word[]): boolean {
 /** Returns the names of the rules that `words` break. */
 export function listViolations(words: readonly Word[]): string[] {
   const coordinates = words.flatMap(listWordCells).flatMap(({ row, col }) => [row, col]);
+  const relations = words.flatMap((word, index) =>
+    words.slice(0, index).map((other) => getRelation(word, other)),
+  );
   const results = {
     wordCount: words.length >= 5 && words.length <= 8,
     wordLength: words.every((word) => listWordCells(word).length === 4),
     uniqueness: new Set(words.map(({ answer }) => answer)).size === words.length,
     bounds: coordinates.every((coordinate) => coordinate >= 0 && coordinate < 8),
-    spacing: words.every((word, index) =>
-      words.slice(0, index).every((other) => getRelation(word, other) !== 'conflict'),
-    ),
+    overlap: !relations.includes('conflict'),
+    spacing: !relations.includes('touching'),
     connectivity: isConnected(words),
   };
   return Object.entries(results).flatMap(([rule, isMet]) => (isMet ? [] : rule));

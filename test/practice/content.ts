@@ -13,16 +13,14 @@ const NEGATIVE_HEADWORDS = `杯水車薪 曇花一現 揠苗助長 青黃不接 
   一事無成 一落千丈 事與願違 入不敷出 力不從心 口是心非 大失所望 山窮水盡 得不償失 手足無措 有名無實`;
 
 function buildIdioms(headwords: string, polarity: 'positive' | 'negative') {
-  return headwords
-    .split(/\s+/)
-    .map((text, index) =>
-      buildIdiom({
-        text,
-        polarity,
-        meaning: `釋義 ${polarity} ${index}。`,
-        meaningByLang: { en: `A ${polarity} meaning, number ${index}.` },
-      }),
-    );
+  return headwords.split(/\s+/).map((text, index) =>
+    buildIdiom({
+      text,
+      polarity,
+      meaning: `釋義 ${polarity} ${index}。`,
+      meaningByLang: { en: `A ${polarity} meaning, number ${index}.` },
+    }),
+  );
 }
 
 export const POSITIVE_IDIOMS = buildIdioms(POSITIVE_HEADWORDS, 'positive');

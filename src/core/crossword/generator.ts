@@ -21,6 +21,8 @@ const MAX_WORD_COUNT = 8;
 const MAX_TRY_COUNT = 50;
 /** The later tries start from any idiom, since the familiar ones may cross nothing. */
 const FAMILIAR_TRY_COUNT = 30;
+/** After this many tries, the largest layout so far is accepted in place of the target size. */
+const TARGET_TRY_COUNT = 5;
 const MAX_SEED_COUNT = 20;
 const TILE_COUNT = 10;
 const MAX_DECOY_DRAW_COUNT = 100;
@@ -38,12 +40,15 @@ export function generateBoard(
   const random = createRandom(seed);
   const familiarWords = familiarIds ? index.words.filter(({ id }) => familiarIds.has(id)) : [];
   const targetCount = MIN_WORD_COUNT + pickIndex(MAX_WORD_COUNT - MIN_WORD_COUNT + 1, random);
+  let largest: PlacedWord[] = [];
   for (let tryIndex = 0; tryIndex < MAX_TRY_COUNT; tryIndex += 1) {
     const startsFamiliar = familiarWords.length > 0 && tryIndex < FAMILIAR_TRY_COUNT;
     const firstIdiom = pickItem(startsFamiliar ? familiarWords : index.words, random);
     if (!firstIdiom) return null;
     const words = growLayout(index, firstIdiom, targetCount, random);
-    if (words.length >= MIN_WORD_COUNT) return buildBoard(words, index.words, seed, random);
+    if (words.length > largest.length) largest = words;
+    const requiredCount = tryIndex < TARGET_TRY_COUNT ? targetCount : MIN_WORD_COUNT;
+    if (largest.length >= requiredCount) return buildBoard(largest, index.words, seed, random);
   }
   return null;
 }

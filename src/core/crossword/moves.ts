@@ -28,7 +28,7 @@ export function writeWord(board: Board, entry: CrosswordEntry, word: string): Bo
   return writeCells(board, new Map(cells.map((cell, offset) => [cell, word.charAt(offset)])));
 }
 
-export type TypedWord =
+type TypedWord =
   | { status: 'valid'; word: string }
   | { status: 'malformed' }
   | { status: 'conflict'; position: number; character: string };

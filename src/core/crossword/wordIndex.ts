@@ -1,6 +1,6 @@
 import type { IdiomSummary } from '@/api/generated/types.gen';
 
-import { type IdiomsById, indexById, memoizeByList } from '../quiz/idiomRelations';
+import { type IdiomsById, indexById, listMainEntries, memoizeByList } from '../quiz/idiomRelations';
 import { WORD_OFFSETS, WORD_PATTERN } from './board';
 
 interface Occurrence {
@@ -16,7 +16,7 @@ export interface WordIndex {
 }
 
 export const getWordIndex = memoizeByList((idioms): WordIndex => {
-  const words = idioms.filter(({ text, mainEntryId }) => !mainEntryId && WORD_PATTERN.test(text));
+  const words = listMainEntries(idioms).filter(({ text }) => WORD_PATTERN.test(text));
   const occurrencesByCharacter = new Map<string, Occurrence[]>();
   for (const idiom of words) {
     for (const offset of WORD_OFFSETS) {

@@ -5,7 +5,7 @@ import { buildStoryPrompt, type Prompt } from './prompts';
 import type { Question, VisibleContent } from './questions';
 
 /** Holds ids only, so its text follows the language, student mode and a moderator's corrections. */
-export interface QuizQuestion {
+interface QuizQuestion {
   id: string;
   /** Null for a meaning question. */
   storyId: string | null;

@@ -3,7 +3,7 @@ import type { IdiomSummary } from '@/api/generated/types.gen';
 import { localizeMeaning, type Language } from '../languages';
 import { createRandom, iterateShuffled, type Random, shuffleItems } from '../random';
 import { listSides, listTodayStories, type Story } from '../stories';
-import { getMainEntryId } from './idiomRelations';
+import { getMainEntryId, listMainEntries } from './idiomRelations';
 import { BLANK, hasMeaningIn, type Prompt, quotesIdiom } from './prompts';
 import {
   buildQuestion,
@@ -83,8 +83,8 @@ function* iterateDrafts(
   yield* rankDrafts(meaningDrafts.filter((draft) => !hasHint(draft, language)));
 
   for (const isTranslated of [true, false]) {
-    for (const idiom of iterateShuffled(idioms, random)) {
-      if (idiom.mainEntryId !== null || hasMeaningIn(idiom, language) !== isTranslated) continue;
+    for (const idiom of iterateShuffled(listMainEntries(idioms), random)) {
+      if (hasMeaningIn(idiom, language) !== isTranslated) continue;
       const draft = draftMeaningQuestion(idiom);
       if (!hasHint(draft, language)) yield draft;
     }

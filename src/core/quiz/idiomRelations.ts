@@ -19,6 +19,11 @@ export const indexById = memoizeByList(
   (idioms): IdiomsById => new Map(idioms.map((idiom) => [idiom.id, idiom])),
 );
 
+/** Leaves out the variants, most of which are obscure. */
+export const listMainEntries = memoizeByList((idioms): IdiomList =>
+  idioms.filter(({ mainEntryId }) => mainEntryId === null),
+);
+
 export function getMainEntryId(idiom: IdiomSummary): string {
   return idiom.mainEntryId ?? idiom.id;
 }
@@ -40,13 +45,15 @@ export function areInterchangeable(
 
 // The dictionary often lists a synonym under only one of the two entries, or by a variant's name.
 function hasSynonym(idiom: IdiomSummary, other: IdiomSummary, idiomsById: IdiomsById): boolean {
-  const isOther = (id: string): boolean =>
-    (idiomsById.get(id)?.mainEntryId ?? id) === getMainEntryId(other);
-  const mainEntry = idiom.mainEntryId === null ? undefined : idiomsById.get(idiom.mainEntryId);
-  return idiom.synonyms.some(isOther) || (mainEntry?.synonyms.some(isOther) ?? false);
+  const otherId = getMainEntryId(other);
+  const inherited = idiom.mainEntryId && idiomsById.get(idiom.mainEntryId)?.synonyms;
+  const synonyms = inherited ? [...idiom.synonyms, ...inherited] : idiom.synonyms;
+  return synonyms.some((id) => (idiomsById.get(id)?.mainEntryId ?? id) === otherId);
 }
 
 // The general dictionary does not link its variants, which differ by a character or by order.
 function isRespelling(text: string, otherText: string): boolean {
-  return Array.from(text).filter((character) => !otherText.includes(character)).length <= 1;
+  let missingCount = 0;
+  for (const character of text) if (!otherText.includes(character)) missingCount += 1;
+  return missingCount <= 1;
 }

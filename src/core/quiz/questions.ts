@@ -4,7 +4,7 @@ import type { Language } from '../languages';
 import { iterateShuffled, type Random, shuffleItems } from '../random';
 import { listSides, type Story, type StorySide } from '../stories';
 import { countCodePoints } from '../text';
-import { areInterchangeable, type IdiomList, indexById } from './idiomRelations';
+import { areInterchangeable, type IdiomList, indexById, listMainEntries } from './idiomRelations';
 import { buildStoryPrompt, hasMeaningIn, type Prompt } from './prompts';
 
 export const OPTION_COUNT = 4;
@@ -57,14 +57,13 @@ export function buildQuestion(
   const chosen = [idiom];
 
   const isDistractor: IdiomFilter = (candidate) =>
-    candidate.mainEntryId === null &&
     !('sentence' in prompt && prompt.sentence.includes(candidate.text)) &&
     ![...chosen, ...excludedIdioms].some((other) =>
       areInterchangeable(candidate, other, idiomsById),
     );
 
   for (const isPreferred of listPreferences(draft, source.language)) {
-    for (const candidate of iterateShuffled(source.idioms, random)) {
+    for (const candidate of iterateShuffled(listMainEntries(source.idioms), random)) {
       if (isPreferred(candidate) && isDistractor(candidate)) chosen.push(candidate);
       if (chosen.length === OPTION_COUNT) {
         const options = shuffleItems(chosen, random);
@@ -75,12 +74,13 @@ export function buildQuestion(
   return null;
 }
 
-/** Filters for distractors, strictest first. With mixed polarities, the tone hints at the answer. */
+/** Filters for distractors, strictest first. An option that differs in kind stands out. */
 function listPreferences(draft: QuestionDraft, language: Language): IdiomFilter[] {
   const answerLength = countCodePoints(draft.idiom.text);
+  const isTranslated = hasMeaningIn(draft.idiom, language);
   const matchesLength: IdiomFilter = ({ text }) => countCodePoints(text) === answerLength;
   const matchesLanguage: IdiomFilter = (candidate) =>
-    hasMeaningIn(candidate, language) && matchesLength(candidate);
+    hasMeaningIn(candidate, language) === isTranslated && matchesLength(candidate);
   const matchesPolarity: IdiomFilter = (candidate) =>
     candidate.polarity === draft.idiom.polarity && matchesLanguage(candidate);
   const filters = [matchesPolarity, matchesLanguage, matchesLength];

@@ -22,7 +22,7 @@ export interface ReviewEntry {
 
 type Examples = Pick<IdiomDetail, 'examples' | 'examplesByLang'>;
 
-export interface ReviewSource extends QuestionSource {
+interface ReviewSource extends QuestionSource {
   findExamples: (idiomId: string) => Examples | undefined;
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { CrosswordBoard } from '@/core/crossword/board';
+import { type CrosswordBoard, hasProgress } from '@/core/crossword/board';
 import { listResumableBoards } from '@/core/crossword/savedBoards';
 import type { IdiomList } from '@/core/quiz/idiomRelations';
 import { translateMessage } from '@/i18n/translate';
@@ -23,17 +23,17 @@ export function deleteSavedBoards(boards: readonly CrosswordBoard[], message: st
  * toast with the undo would cover the tiles.
  */
 export function useSavedBoardLimit(idioms: IdiomList): void {
-  const enforceLimit = useEffectEvent((earlierBoards: ReadonlyMap<string, CrosswordBoard>) => {
+  const enforceLimit = useEffectEvent((earlierIds: string[]) => {
     const boards = listResumableBoards(crosswordBoards.listRecords(), idioms);
     const excessBoards = boards.slice(MAX_SAVED_BOARD_COUNT);
-    if (excessBoards.length === 0 || boards.every(({ id }) => earlierBoards.has(id))) return;
+    if (excessBoards.length === 0 || boards.every(({ id }) => earlierIds.includes(id))) return;
     deleteSavedBoards(
       excessBoards,
       translateMessage('crossword.saved.trimmed', { count: MAX_SAVED_BOARD_COUNT }),
     );
   });
   useEffect(() => {
-    const earlierBoards = crosswordBoards.useRecords.getState();
-    return () => enforceLimit(earlierBoards);
+    const earlierBoards = crosswordBoards.listRecords().filter(hasProgress);
+    return () => enforceLimit(earlierBoards.map(({ id }) => id));
   }, []);
 }

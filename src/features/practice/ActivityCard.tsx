@@ -14,6 +14,9 @@ import { Touchable } from '@/ui/Touchable';
 
 import { useIsShortScreen } from './useIsShortScreen';
 
+/** Keeps the description smaller than the title, whose scale is limited by its longest word. */
+const MAX_DESCRIPTION_FONT_SCALE = 1.6;
+
 export interface ActivityStatus {
   label: string;
   tint: Tint;
@@ -54,7 +57,11 @@ export function ActivityCard({
           <Text variant="title" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
             {title}
           </Text>
-          <Text color="textMuted" style={styles.description}>
+          <Text
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_DESCRIPTION_FONT_SCALE}
+            style={styles.description}
+          >
             {description}
           </Text>
           {status ? (

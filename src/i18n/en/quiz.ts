@@ -19,7 +19,7 @@ export const quiz = {
   chosenOption: 'Your answer',
   feedback: {
     correct: 'That’s right!',
-    incorrect: 'Not quite. The answer:',
+    incorrect: 'Not quite. It’s',
     added: 'Added to your Wrong-Answer Book',
   },
   continue: 'Continue',
