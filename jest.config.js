@@ -11,7 +11,9 @@ const sharedOptions = {
   roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
-    // The build that Metro bundles; Jest would take the deprecated CommonJS one.
+    // The builds that Metro bundles; Jest would take the CommonJS ones, which log warnings.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^three$': '<rootDir>/node_modules/three/build/three.module.js',
   },
   transformIgnorePatterns: [

@@ -13,7 +13,9 @@ export function shiftIsoDate(isoDate: string, dayCount: number): string {
 
 /** Stamps an edit later than the version it replaces, even when the clock is behind. */
 export function getNextStamp(previous: { updatedAt: number } | undefined, now: number): number {
-  return Math.max(now, (previous?.updatedAt ?? 0) + 1);
+  if (!previous || now > previous.updatedAt) return now;
+  // A stamp also identifies a version, so two slow phones must not both add just 1.
+  return previous.updatedAt + 1 + (now % 1000);
 }
 
 export interface TimeOfDay {

@@ -42,7 +42,11 @@ async function saveUnsavedRows(): Promise<boolean> {
   const rows = [...unsavedRows].filter(([key]) => !lockedKeys.has(key));
   const updates = rows.filter((row): row is [string, string] => row[1] !== null);
   const deletedKeys = rows.filter(([, value]) => value === null).map(([key]) => key);
+  // On iOS `multiSet` is not atomic for long values, so a note's copy is saved before its
+  // original is overwritten.
+  const noteCopies = updates.filter(([key]) => key.includes('/discardedNotes/'));
   try {
+    if (noteCopies.length > 0) await saveEvictingCache(noteCopies);
     if (updates.length > 0) await saveEvictingCache(updates);
     if (deletedKeys.length > 0) await AsyncStorage.multiRemove(deletedKeys);
   } catch {

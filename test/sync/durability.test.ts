@@ -22,7 +22,8 @@ import { createFakeServices } from '../fakes/services';
 import { resetProcessState } from '../processState';
 import { server } from '../server/server';
 
-const WRITE_COUNTS = [0, 1, 2];
+// The writes are the discarded notes, the merge with its owner, and the guest's deletion.
+const WRITE_COUNTS = [0, 1, 2, 3];
 
 function signInAs(idToken: string) {
   const request = { provider: 'google' as const, idToken };
@@ -96,7 +97,7 @@ describe('the sign-in merge', () => {
   });
 
   describe.each(WRITE_COUNTS)('killed after %i writes', (writeCount) => {
-    const isMerged = writeCount > 0;
+    const isMerged = writeCount > 1;
 
     beforeEach(() => killAfterWrites(writeCount, () => signInAs('alice')));
 

@@ -6,13 +6,13 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useSession } from '@/api/session';
 import { formatTimeOfDay } from '@/core/dates';
 import { AccountCard } from '@/features/account/AccountCard';
 import { useSyncStatusLabel } from '@/features/account/useSyncStatusLabel';
 import { useReminder } from '@/features/settings/useReminder';
 import { useTranslate } from '@/i18n/translate';
 import { useSettings } from '@/storage/settings';
+import { useSyncStateField } from '@/storage/syncStates';
 import { Card } from '@/ui/Card';
 import { Header } from '@/ui/Header';
 import { IconButton } from '@/ui/IconButton';
@@ -28,7 +28,7 @@ function openSettings(): void {
 
 export function MeScreen(): ReactNode {
   const translate = useTranslate();
-  const displayName = useSession(({ session }) => session?.displayName);
+  const displayName = useSyncStateField('displayName');
   const syncStatus = useSyncStatusLabel();
   const studentMode = useSettings((settings) => settings.studentMode);
   const { activeTime } = useReminder();
