@@ -6,13 +6,13 @@ import { learnDays } from '@/storage/learnDays';
 import { wrongItems } from '@/storage/wrongItems';
 
 import { pressButton } from '../interactions';
-import { serveContent } from '../practice/actions';
+import { setUpPractice } from '../practice/actions';
 import { getIdiom } from '../practice/content';
 import { renderApp } from '../renderApp';
 import { buildBoard } from './fixedBoard';
 
 beforeEach(async () => {
-  serveContent();
+  setUpPractice();
   await renderApp('/practice');
   const board = buildBoard();
   board.filled[2][4] = '成';

@@ -4,7 +4,7 @@ import { crosswordBoards } from '@/storage/crosswordBoards';
 
 import { setOnline } from '../fakes/device';
 import { pressButton } from '../interactions';
-import { readLabels, serveContent, setStudentMode } from '../practice/actions';
+import { readLabels, setUpPractice, setStudentMode } from '../practice/actions';
 import { getIdiom, IDIOMS, NEGATIVE_IDIOMS, POSITIVE_IDIOMS } from '../practice/content';
 import { renderApp, restartApp } from '../renderApp';
 import { server } from '../server/server';
@@ -12,10 +12,13 @@ import { server } from '../server/server';
 // These tests choose the whole pool, which the park's idioms would otherwise add to.
 jest.mock('@/features/park/bundledIdioms', () => ({ BUNDLED_IDIOMS: new Map() }));
 
-beforeEach(serveContent);
+// The card has this label once the Practice tab has the catalog.
+const NEW_BOARD_LABEL = 'Crossword, 5 to 8 idioms';
+
+beforeEach(setUpPractice);
 
 async function startBoard() {
-  await pressButton(/^Crossword/);
+  await pressButton(NEW_BOARD_LABEL);
   const [tile] = await screen.findAllByTestId('tile');
   await act(async () => fireEvent.press(tile));
 }
@@ -34,7 +37,7 @@ function countResumeButtons() {
 
 it('offers no resume for an untouched board', async () => {
   await renderApp('/practice');
-  await pressButton(/^Crossword/);
+  await pressButton(NEW_BOARD_LABEL);
   await screen.findByTestId('board');
 
   await pressButton('Back');

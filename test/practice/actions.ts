@@ -6,7 +6,9 @@ import { pressButton } from '../interactions';
 import { server } from '../server/server';
 import { buildStories, IDIOMS } from './content';
 
-export function serveContent() {
+export function setUpPractice() {
+  // On real timers, the clock and a list's batches render outside `act`.
+  jest.useFakeTimers();
   server.content.stories = buildStories(8);
   server.content.idioms = IDIOMS;
 }

@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { pressButton } from '../interactions';
 import { renderApp } from '../renderApp';
 import { server } from '../server/server';
-import { answerQuestions, serveContent } from './actions';
+import { answerQuestions, setUpPractice } from './actions';
 import { buildStories } from './content';
 
-beforeEach(serveContent);
+beforeEach(setUpPractice);
 
 it.each([
   ['Ready', 3],

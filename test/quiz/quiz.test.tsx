@@ -16,7 +16,7 @@ import {
   chooseOption,
   findAnswer,
   readLabels,
-  serveContent,
+  setUpPractice,
   setStudentMode,
 } from '../practice/actions';
 import { buildSource, buildStories, getIdiom } from '../practice/content';
@@ -31,7 +31,7 @@ jest.mock('expo-haptics', () => ({
 
 const ALL_CORRECT = [true, true, true, true, true];
 
-beforeEach(serveContent);
+beforeEach(setUpPractice);
 
 describe('a question', () => {
   beforeEach(() => renderApp('/quiz'));

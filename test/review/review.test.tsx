@@ -11,7 +11,7 @@ import {
   answerQuestions,
   chooseOption,
   findAnswer,
-  serveContent,
+  setUpPractice,
   setStudentMode,
 } from '../practice/actions';
 import { buildWrongItem, IDIOMS } from '../practice/content';
@@ -20,7 +20,7 @@ import { server } from '../server/server';
 
 const IDIOM_WITHOUT_STORY = '山窮水盡';
 
-beforeEach(serveContent);
+beforeEach(setUpPractice);
 
 async function openBook(...items: Partial<WrongItem>[]) {
   await renderApp('/wrong-answers');

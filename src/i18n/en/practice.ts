@@ -1,7 +1,6 @@
 export const practice = {
   subtitle: 'Make today’s idioms stick',
   streak: '%{count}-day streak',
-  position: '%{count} of %{total}',
   resume: 'Resume · %{count} of %{total}',
   correct: 'Correct',
   missed: 'Missed',

@@ -3,9 +3,9 @@ import type { Translation } from '../messages';
 
 export const crossword: Translation<typeof source> = {
   title: 'クロスワード',
-  description: '毎回ちがう盤面で遊べます。',
+  description: '毎回違う盤面で遊べます。',
   wordRange: '成語5〜8個',
-  progress: '%{total}語中%{count}語完成',
+  progress: '%{total}個中%{count}個完成',
   across: 'ヨコ%{number}',
   down: 'タテ%{number}',
   previousClue: '前のヒント',
@@ -21,10 +21,10 @@ export const crossword: Translation<typeof source> = {
   status: {
     given: 'ヒントの文字',
     solved: '正解',
-    revealed: '答えを表示',
-    incorrect: 'ちがう文字があります',
+    revealed: '答えを見た',
+    incorrect: '違う文字があります',
   },
-  checkResult: '正解は%{solvedCount}語、要修正は%{incorrectCount}語です。',
+  checkResult: '正解は%{solvedCount}個、間違いは%{incorrectCount}個です。',
   typing: {
     title: '成語を入力',
     field: '漢字4文字',
@@ -36,15 +36,15 @@ export const crossword: Translation<typeof source> = {
   saved: {
     delete: '保存した盤面を削除',
     deleted: '保存した盤面を削除しました',
-    trimmed: '保存できる盤面は%{count}つまでのため、古いものを削除しました。',
+    trimmed: '保存できる盤面は%{count}つまでのため、最も古いものを削除しました。',
   },
   hidden: {
     title: 'この盤面は保管中です',
-    message: 'いまは表示できない成語が含まれています。進み具合は保存されています。',
+    message: '今は表示できない成語が含まれています。進み具合は保存されています。',
   },
   newBoard: '新しい盤面',
   results: {
     title: '完成！',
-    message: '%{total}語中%{count}語を自力で解きました。',
+    message: '%{total}個中%{count}個を自力で解きました。',
   },
 };

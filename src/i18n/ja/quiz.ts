@@ -5,10 +5,10 @@ export const quiz: Translation<typeof source> = {
   title: 'ニュースクイズ',
   description: '今日のニュースから5問。',
   ready: '挑戦できます',
-  bestScore: '今日のベスト・%{count} / %{total}',
+  bestScore: '今日のベスト · %{count} / %{total}',
   later: {
-    title: 'またあとで来てください',
-    message: '今日のニュースが3本そろうとクイズが始まります。ただいま集めているところです。',
+    title: 'もう少しお待ちください',
+    message: '今日のニュースが3本そろうとクイズが始まります。カササギが集めているところです。',
     action: 'クロスワードで遊ぶ',
   },
   progress: '全%{total}問中%{count}問目',
@@ -23,7 +23,7 @@ export const quiz: Translation<typeof source> = {
   feedback: {
     correct: '正解です！',
     incorrect: 'おしい！正解は',
-    added: 'まちがいノートに追加しました',
+    added: '間違いノートに追加しました',
   },
   continue: '次へ',
   seeResults: '結果を見る',
@@ -31,7 +31,7 @@ export const quiz: Translation<typeof source> = {
     score: '%{total}問中%{count}問正解',
     perfect: '全問正解です！',
     good: 'よくできました！',
-    keepGoing: 'まちがえた成語は、復習すれば身につきます。',
+    keepGoing: '間違えた成語は、復習すれば身につきます。',
     again: 'もう一度挑戦',
   },
 };

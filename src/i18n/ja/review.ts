@@ -2,7 +2,7 @@ import type { review as source } from '../en/review';
 import type { Translation } from '../messages';
 
 export const review: Translation<typeof source> = {
-  title: 'まちがいノート',
+  title: '間違いノート',
   description: '2回続けて正解するとクリア。',
   pendingCount: '復習待ち%{count}個',
   nothingPending: '復習待ちはありません',
@@ -16,12 +16,12 @@ export const review: Translation<typeof source> = {
   },
   feedback: {
     oneMore: 'あと1回正解でクリア',
-    cleared: 'まちがいノートから消えました',
-    reset: 'ノートに残して、また挑戦しましょう',
+    cleared: '間違いノートから消えました',
+    reset: '間違いノートでまた挑戦しましょう',
   },
   results: {
     title: '%{total}個中%{count}個クリア',
-    empty: 'まちがいノートが空になりました！',
+    empty: '間違いノートが空になりました！',
     again: '復習を続ける',
   },
 };

@@ -28,7 +28,7 @@ export const crossword: Translation<typeof source> = {
   typing: {
     title: '성어 입력',
     field: '한자 네 글자',
-    hint: '중국어 번체 주음 또는 병음 키보드로 입력해 주세요.',
+    hint: '중국어 번체 주음부호 또는 병음 키보드로 입력해 주세요.',
     malformed: '한자 네 글자를 입력해 주세요.',
     conflict: '%{position}번째 글자는 정해져 있어요: %{character}',
     submit: '채우기',

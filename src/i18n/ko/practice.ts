@@ -4,7 +4,6 @@ import type { Translation } from '../messages';
 export const practice: Translation<typeof source> = {
   subtitle: '오늘의 성어를 내 것으로',
   streak: '%{count}일 연속 학습',
-  position: '%{count} / %{total}',
   resume: '이어서 하기 · %{count} / %{total}',
   correct: '정답',
   missed: '오답',
@@ -16,6 +15,6 @@ export const practice: Translation<typeof source> = {
   },
   tooFewIdioms: {
     title: '아직 성어가 부족해요',
-    message: '문제를 만들려면 성어가 더 필요해요. 사전이 채워지면 다시 와 주세요.',
+    message: '문제를 만들려면 성어가 더 필요해요. 사전에 성어가 추가되면 다시 와 주세요.',
   },
 };

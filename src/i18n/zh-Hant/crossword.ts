@@ -29,7 +29,7 @@ export const crossword: Translation<typeof source> = {
     title: '輸入成語',
     field: '四個字',
     hint: '請用注音或拼音輸入法，輸入完整的成語。',
-    malformed: '請輸入剛好四個國字。',
+    malformed: '請輸入四個國字。',
     conflict: '第 %{position} 個字應該是「%{character}」。',
     submit: '填入',
   },

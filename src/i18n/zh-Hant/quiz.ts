@@ -5,7 +5,7 @@ export const quiz: Translation<typeof source> = {
   title: '新聞測驗',
   description: '用今天的新聞考你五題。',
   ready: '可以開始',
-  bestScore: '今日最佳・%{count} / %{total}',
+  bestScore: '今日最佳 · %{count} / %{total}',
   later: {
     title: '晚點再來',
     message: '今天的新聞滿三則就能開始測驗，藍鵲正在努力蒐集。',
