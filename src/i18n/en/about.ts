@@ -11,7 +11,7 @@ export const about = {
     guest:
       'As a guest, your records stay on this phone. The server keeps only the reports that you send.',
     account:
-      'When you sign in, it also keeps your Google or Apple account’s id, your sign-in sessions, nickname, favorites, notes, Wrong-Answer Book and daily counts. It never stores your name or email. Deleting your account removes them all.',
+      'When you sign in, it also keeps your Google or Apple account ID, your sign-in sessions, nickname, favorites, notes, Wrong-Answer Book and daily counts. It never stores your name or email. Deleting your account removes them all.',
   },
   dictionaries: 'Dictionaries',
   fonts: 'Fonts and icons',

@@ -28,7 +28,7 @@ export const account = {
     action: 'Finish deleting',
   },
   signIn: {
-    syncBenefit: 'Favorites, notes and mistakes on every phone',
+    syncBenefit: 'Favorites, notes and Wrong-Answer Book on every phone',
     leaderboardBenefit: 'A place on the leaderboard, under a nickname',
     privacyBenefit: 'We don’t store your name or email',
     platformHint: 'Google works on both iPhone and Android. Apple works only on iPhone.',
@@ -45,7 +45,7 @@ export const account = {
     action: 'Sign out',
     title: 'Sign out?',
     message:
-      'Your favorites, notes and progress stay with your account, and come back when you sign in again. Until then, you start afresh as a guest.',
+      'Your favorites, notes and progress stay with your account, and come back when you sign in again. Until then, you start fresh as a guest.',
     unsent: {
       one: '%{count} change hasn’t synced yet. It waits on this phone until you sign in again.',
       other:
@@ -69,11 +69,11 @@ export const account = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'Your synced favorites, notes, mistakes and leaderboard scores will be erased from our server. Our sister app uses the same account. This can’t be undone.',
+      'Your synced favorites, notes, Wrong-Answer Book and leaderboard scores will be erased from our server. Our sister app uses the same account. This can’t be undone.',
     question: 'What about the data on this phone?',
     keep: {
       title: 'Keep it',
-      message: 'Carry on as a guest. It joins the next account that signs in here.',
+      message: 'Continue as a guest. Your data is added to the next account that signs in here.',
     },
     erase: {
       title: 'Erase it too',

@@ -32,7 +32,7 @@ export const common = {
     unreachable: 'We couldn’t reach the server. Check your connection.',
     server: 'The server is having trouble. Please try again soon.',
     unexpectedResponse:
-      'This network sent an unexpected answer. You may need to sign in to the Wi-Fi.',
+      'This network sent an unexpected response. You may need to sign in to the Wi-Fi.',
     rateLimited: 'Too many requests. Please wait a moment.',
     notFound: 'It’s no longer available.',
     refused: 'The server didn’t accept this request.',

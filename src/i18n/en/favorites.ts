@@ -11,7 +11,7 @@ export const favorites = {
     action: 'Find an idiom',
   },
   noMatch: {
-    title: 'No favorite matches',
+    title: 'No matching favorites',
     message: 'It may be in the dictionary.',
     action: 'Search the dictionary',
   },

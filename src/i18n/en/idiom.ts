@@ -37,13 +37,13 @@ export const idiom = {
     unsaved: 'Not saved',
     draft: 'Draft',
     tooLong:
-      'This note is over %{limit} characters. It stays here as a draft, whole, and is saved to your favorites once it fits.',
+      'This note is over %{limit} characters. All of it stays here as a draft. Shorten it to save it to your favorites.',
   },
   discardedNote: {
     title: 'Another version of this note',
     message: 'A newer edit replaced it during sync. Restoring adds it to your note.',
     restore: 'Restore',
-    restored: 'Added to your note, further down',
+    restored: 'Added to your note below',
     delete: 'Delete',
     deleted: 'Deleted the other version',
   },

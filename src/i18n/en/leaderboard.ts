@@ -34,6 +34,6 @@ export const leaderboard = {
   },
   stale: {
     offline: 'You’re offline. These rankings may be out of date.',
-    error: 'The rankings couldn’t be updated. We’ll keep trying.',
+    error: 'The leaderboard couldn’t be updated. We’ll keep trying.',
   },
 };

@@ -21,7 +21,7 @@ export const me = {
     },
     byDetail: 'Open an idiom’s page',
     byQuiz: 'Answer a question correctly',
-    byCrossword: 'Solve a crossword word',
+    byCrossword: 'Solve a crossword clue',
     rule: 'Each idiom counts once a day. Just seeing a card doesn’t count.',
   },
 };

@@ -34,7 +34,7 @@ export const news = {
   unavailable: {
     title: 'The news can’t reach you yet',
     offline: 'You’re offline. Connect once, and the last three days of stories stay on your phone.',
-    visitPark: 'Visit the park meanwhile',
+    visitPark: 'Visit the Park',
   },
   empty: {
     title: 'No stories yet',

@@ -12,8 +12,8 @@ export const search = {
   },
   inTheNews: 'In today’s news',
   noMatch: {
-    title: 'No idiom matches',
-    message: 'Try fewer characters in their traditional forms, or leave out the tones.',
+    title: 'No matching idioms',
+    message: 'Try fewer characters, use Traditional Chinese, or leave out the tones.',
     action: 'Clear the search',
   },
   unavailable: {

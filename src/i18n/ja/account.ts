@@ -7,7 +7,7 @@ export const account: Translation<typeof source> = {
     google: 'Google',
     apple: 'Apple',
   },
-  signedInWith: '%{provider}でログイン中',
+  signedInWith: '%{provider}でログイン済み',
   status: {
     local: 'この端末に保存',
     expired: '同期を停止中',
@@ -16,7 +16,7 @@ export const account: Translation<typeof source> = {
     synced: '同期済み',
   },
   guest: {
-    title: 'どの端末でも、あなたの成語を',
+    title: '機種変更しても成語はそのまま',
     message: 'ログインすると、同期やランキングを利用できます。',
     action: 'ログイン',
   },
@@ -31,7 +31,7 @@ export const account: Translation<typeof source> = {
     action: '削除を完了',
   },
   signIn: {
-    syncBenefit: 'お気に入り・メモ・間違えた問題をどの端末でも',
+    syncBenefit: 'お気に入り・メモ・間違いノートをどの端末でも',
     leaderboardBenefit: 'ニックネームでランキングに参加',
     privacyBenefit: '氏名やメールアドレスは保存しません',
     platformHint: 'GoogleはiPhoneとAndroidの両方で、AppleはiPhoneでのみ使えます。',
@@ -68,18 +68,18 @@ export const account: Translation<typeof source> = {
     action: 'アカウントを削除',
     title: 'アカウントを削除しますか？',
     message:
-      'サーバー上のお気に入り・メモ・間違えた問題・ランキングの記録がすべて削除されます。姉妹アプリも同じアカウントを使っています。元には戻せません。',
+      'サーバー上のお気に入り・メモ・間違いノート・ランキングの記録がすべて削除されます。姉妹アプリも同じアカウントを使っています。元には戻せません。',
     question: 'この端末のデータはどうしますか？',
     keep: {
       title: '残す',
-      message: 'ゲストとして使い続けます。次にログインするアカウントに引き継がれます。',
+      message: 'ゲストとして使い続けます。データは次にログインするアカウントに引き継がれます。',
     },
     erase: {
       title: '一緒に削除する',
       message: 'お気に入り・メモ・学習記録を消して、最初から始めます。',
     },
     confirm: '完全に削除',
-    failed: '削除を確認できませんでした。',
+    failed: 'アカウントが削除されたか確認できませんでした。',
   },
   sync: {
     refused: '%{count}件の変更を同期できませんでした。この端末には残っています。',

@@ -9,7 +9,7 @@ export const common: Translation<typeof source> = {
   cancel: 'キャンセル',
   clear: 'クリア',
   done: '完了',
-  gotIt: 'わかりました',
+  gotIt: 'OK',
   retry: 'もう一度試す',
   undo: '元に戻す',
   loading: '読み込み中',
@@ -34,13 +34,13 @@ export const common: Translation<typeof source> = {
     unexpectedResponse:
       'ネットワークの応答が正しくありません。Wi-Fiへのログインが必要かもしれません。',
     rateLimited: 'リクエストが多すぎます。少しお待ちください。',
-    notFound: 'この内容は見つかりませんでした。',
+    notFound: 'このコンテンツは表示できなくなりました。',
     refused: 'サーバーがリクエストを受け付けませんでした。',
     linkFailed: 'リンクを開けませんでした。',
   },
   storage: {
     readFailed:
-      '一部のデータを読み込めなかったため、そのまま保管しました。ほかのデータは無事です。',
+      '一部のデータを読み込めなかったため、そのまま保管しました。ほかのデータに影響はありません。',
     writeFailed: '最新の変更をまだ保存できていません。空き容量を増やしてください。',
   },
   notFound: {

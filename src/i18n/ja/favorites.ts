@@ -16,6 +16,6 @@ export const favorites: Translation<typeof source> = {
   noMatch: {
     title: '一致するお気に入りがありません',
     message: '辞典には載っているかもしれません。',
-    action: '辞典で検索',
+    action: '辞典を検索',
   },
 };

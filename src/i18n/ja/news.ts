@@ -17,9 +17,9 @@ export const news: Translation<typeof source> = {
   card: {
     more: 'その他の操作',
     share: '共有',
-    flipToNegative: '否定的な言い方にめくる',
-    flipToPositive: '肯定的な言い方にめくる',
-    openSource: '%{source}で元の記事を読む',
+    flipToNegative: '否定的な言い方を見る',
+    flipToPositive: '肯定的な言い方を見る',
+    openSource: '%{source}で元記事を読む',
     playSummary: '要約を読み上げる',
     playRewrite: '文を読み上げる',
     playTranslation: '訳を読み上げる',
@@ -30,7 +30,7 @@ export const news: Translation<typeof source> = {
     label: '否定的な成語について',
     title: '人ではなく、出来事について',
     message:
-      'カラスはニュースのリスクや課題を指摘します。否定的な成語は出来事を表すもので、特定の個人には向けません。論評ではなく、ことばの学習のための表現です。',
+      'カラスはニュースのリスクや課題を指摘します。否定的な成語は出来事を表すもので、特定の個人に向けたものではありません。論評ではなく、ことばの学習のための表現です。',
   },
   offlineBanner: 'オフライン · 保存済みのニュースを表示中',
   staleBanner: '更新できません · 保存済みのニュースを表示中',
@@ -50,7 +50,7 @@ export const news: Translation<typeof source> = {
     message: 'ニュースの掲載は3日間です。今日のニュースをご覧ください。',
   },
   welcome: {
-    message: 'カードをタップすると、もうひとつの見方に裏返ります。成語をタップして学びましょう。',
+    message: 'カードをタップして裏返すと、別の見方が読めます。成語をタップして学びましょう。',
     studentMessage: 'カードには肯定的な言い方だけを表示します。成語をタップして学びましょう。',
     title: 'ようこそ！',
   },

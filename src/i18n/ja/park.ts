@@ -2,13 +2,13 @@ import type { park as source } from '../en/park';
 import type { Translation } from '../messages';
 
 export const park: Translation<typeof source> = {
-  hint: '仲間をタップして成語を聞こう',
+  hint: '仲間をタップして成語を聞きましょう',
   sceneLabel: 'あずまやと円い門、ハス池に架かる橋のある中国庭園',
   nextIdiom: '別の成語',
   openDetail: '詳しく見る',
   announcement: '%{name}のひとこと：%{idiom}',
   failure: {
-    title: '庭園を表示できません',
+    title: '公園を表示できません',
     message: '仲間たちはここにいます。下の顔をタップしてください。',
   },
   characters: {

@@ -15,7 +15,7 @@ export const share: Translation<typeof source> = {
   messageLabel: '画像と一緒に送るテキスト',
   messageIdiom: '%{tone}：%{idiom}（%{pinyin}）',
   source: '出典：%{source}',
-  scanHint: 'スキャンして元の記事へ',
+  scanHint: 'スキャンして元記事へ',
   readingCredit: '読み：%{dictionaries}',
   readingAndMeaningCredit: '読みと意味：%{dictionaries}',
   menu: {

@@ -16,7 +16,7 @@ export const account: Translation<typeof source> = {
     synced: '동기화됨',
   },
   guest: {
-    title: '어느 휴대폰에서나 내 성어를',
+    title: '휴대폰을 바꿔도 성어는 그대로',
     message: '로그인하면 기록을 동기화하고 순위표에 참여할 수 있어요.',
     action: '로그인',
   },
@@ -31,7 +31,7 @@ export const account: Translation<typeof source> = {
     action: '삭제 마무리',
   },
   signIn: {
-    syncBenefit: '즐겨찾기, 메모, 오답을 모든 휴대폰에서',
+    syncBenefit: '즐겨찾기, 메모, 오답 노트를 모든 휴대폰에서',
     leaderboardBenefit: '닉네임으로 순위표에 참여',
     privacyBenefit: '이름과 이메일은 저장하지 않아요',
     platformHint: 'Google은 iPhone과 Android 모두에서, Apple은 iPhone에서만 쓸 수 있어요.',
@@ -48,7 +48,7 @@ export const account: Translation<typeof source> = {
     action: '로그아웃',
     title: '로그아웃할까요?',
     message:
-      '즐겨찾기, 메모, 학습 기록은 계정에 남아 있다가 다시 로그인하면 돌아와요. 그때까지는 게스트로 새로 시작해요.',
+      '즐겨찾기, 메모, 학습 기록은 계정에 남아 있다가 다시 로그인하면 복원돼요. 그때까지는 게스트로 새로 시작해요.',
     unsent:
       '아직 동기화되지 않은 변경 사항이 %{count}개 있어요. 다시 로그인할 때까지 이 휴대폰에 보관돼요.',
     failed: '로그아웃하지 못했어요.',
@@ -69,18 +69,18 @@ export const account: Translation<typeof source> = {
     action: '계정 삭제',
     title: '계정을 삭제할까요?',
     message:
-      '서버에 있는 즐겨찾기, 메모, 오답, 순위표 기록이 모두 삭제돼요. 자매 앱도 같은 계정을 사용해요. 삭제하면 되돌릴 수 없어요.',
+      '서버에 있는 즐겨찾기, 메모, 오답 노트, 순위표 기록이 모두 삭제돼요. 자매 앱도 같은 계정을 사용해요. 삭제하면 되돌릴 수 없어요.',
     question: '이 휴대폰의 데이터는 어떻게 할까요?',
     keep: {
       title: '남겨 두기',
-      message: '게스트로 계속 사용해요. 다음에 로그인하는 계정에 합쳐져요.',
+      message: '게스트로 계속 사용해요. 데이터는 다음에 로그인하는 계정에 합쳐져요.',
     },
     erase: {
       title: '함께 삭제하기',
       message: '즐겨찾기, 메모, 학습 기록 없이 새로 시작해요.',
     },
     confirm: '영구 삭제',
-    failed: '삭제를 확인하지 못했어요.',
+    failed: '계정이 삭제됐는지 확인하지 못했어요.',
   },
   sync: {
     refused: '변경 사항 %{count}개를 동기화하지 못했어요. 이 휴대폰에는 남아 있어요.',

@@ -9,7 +9,7 @@ export const common: Translation<typeof source> = {
   cancel: '취소',
   clear: '지우기',
   done: '완료',
-  gotIt: '알겠어요',
+  gotIt: '확인',
   retry: '다시 시도',
   undo: '실행 취소',
   loading: '불러오는 중',
@@ -34,12 +34,12 @@ export const common: Translation<typeof source> = {
     unexpectedResponse: '네트워크 응답이 올바르지 않아요. Wi-Fi 로그인이 필요할 수 있어요.',
     rateLimited: '요청이 너무 많아요. 잠시만 기다려 주세요.',
     notFound: '더 이상 볼 수 없는 내용이에요.',
-    refused: '서버가 요청을 받아들이지 않았어요.',
+    refused: '서버에서 요청을 처리하지 못했어요.',
     linkFailed: '링크를 열 수 없어요.',
   },
   storage: {
     readFailed: '일부 데이터를 읽을 수 없어 따로 보관했어요. 나머지는 그대로예요.',
-    writeFailed: '최근 변경 내용을 아직 저장하지 못했어요. 저장 공간을 확보해 주세요.',
+    writeFailed: '최근 변경 사항을 아직 저장하지 못했어요. 저장 공간을 확보해 주세요.',
   },
   notFound: {
     title: '페이지가 날아가 버렸어요',

@@ -4,8 +4,8 @@ import type { Translation } from '../messages';
 export const favorites: Translation<typeof source> = {
   searchPlaceholder: '성어, 병음 또는 메모',
   remove: '즐겨찾기에서 삭제',
-  removed: '%{idiom} 삭제됨',
-  removedWithNote: '%{idiom} 및 메모 삭제됨',
+  removed: '‘%{idiom}’ 즐겨찾기를 삭제했어요',
+  removedWithNote: '‘%{idiom}’ 즐겨찾기와 메모를 삭제했어요',
   export: 'CSV로 내보내기',
   exportFailed: '파일을 내보내지 못했어요.',
   empty: {

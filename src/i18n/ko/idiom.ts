@@ -8,7 +8,7 @@ export const idiom: Translation<typeof source> = {
   report: '문제 신고',
   reading: {
     sandhi: '실제 발음(성조 변화)',
-    second: '다른 독음',
+    second: '다른 발음',
   },
   meaning: {
     title: '뜻',
@@ -44,19 +44,19 @@ export const idiom: Translation<typeof source> = {
   },
   discardedNote: {
     title: '이 메모의 다른 버전',
-    message: '동기화 중에 더 최근의 수정으로 바뀌었어요. 복원하면 지금 메모 뒤에 덧붙여요.',
+    message: '동기화 중에 최신 수정 내용으로 바뀌었어요. 복원하면 지금 메모 뒤에 추가돼요.',
     restore: '복원',
-    restored: '아래의 내 메모에 덧붙였어요',
+    restored: '아래의 내 메모에 추가했어요',
     delete: '삭제',
     deleted: '다른 버전을 삭제했어요',
   },
   source: {
     title: '출처',
-    readingOnly: '독음: %{dictionary}',
+    readingOnly: '발음: %{dictionary}',
     ownMeanings: '뜻과 나머지 내용: Quebao가 AI로 작성',
     modelParts: 'AI 작성: %{parts}',
     parts: {
-      reading: '독음',
+      reading: '발음',
       meaning: '중국어 뜻',
       explanation: '한국어 풀이',
       polarity: '긍정/부정 분류',
@@ -72,7 +72,7 @@ export const idiom: Translation<typeof source> = {
       '교육부의 내용은 원문 그대로 보여 드려요. AI 표시가 있는 부분은 교육부 자료가 아니며 틀릴 수 있어요. 깃발을 눌러 알려 주세요.',
   },
   credit: {
-    readingsOnly: '독음만 이 사전을 따랐어요. 뜻은 Quebao가 AI로 작성했어요.',
+    readingsOnly: '발음만 이 사전을 따랐어요. 뜻은 Quebao가 AI로 작성했어요.',
     terms: '이용 조건 (%{license})',
   },
   partial: {
@@ -81,7 +81,7 @@ export const idiom: Translation<typeof source> = {
   },
   unavailable: {
     title: '아직 이 성어를 불러올 수 없어요',
-    offline: '오프라인이에요. 한 번만 연결하면 사전이 휴대폰에 저장돼요.',
+    offline: '오프라인 상태예요. 한 번만 연결하면 사전이 휴대폰에 저장돼요.',
   },
   unknown: {
     title: '사전에 없는 성어예요',

@@ -25,8 +25,8 @@ export const leaderboard: Translation<typeof source> = {
     message: '성어를 하나만 배워도 1위예요.',
   },
   unavailable: {
-    title: '순위를 불러올 수 없어요',
-    offline: '오프라인 상태예요. 계속 공부하면 다시 연결될 때 오늘 기록이 전송돼요.',
+    title: '순위표를 불러올 수 없어요',
+    offline: '오프라인 상태예요. 오늘 기록은 다시 연결되면 전송되니 계속 학습해도 돼요.',
   },
   stale: {
     offline: '오프라인 상태라 최신 순위가 아닐 수 있어요.',

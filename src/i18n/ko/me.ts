@@ -19,6 +19,6 @@ export const me: Translation<typeof source> = {
     byDetail: '성어 상세 화면 열기',
     byQuiz: '퀴즈나 복습 문제 맞히기',
     byCrossword: '십자말풀이에서 성어 맞히기',
-    rule: '같은 성어는 하루에 한 번만 세요. 카드를 보기만 한 것은 포함되지 않아요.',
+    rule: '같은 성어는 하루에 한 번만 집계돼요. 카드를 보기만 한 것은 포함되지 않아요.',
   },
 };

@@ -27,10 +27,10 @@ export const news: Translation<typeof source> = {
     corrected: '정정됨',
   },
   negativeInfo: {
-    label: '부정적 성어 안내',
+    label: '부정적인 성어란?',
     title: '사람이 아니라 사건에 대한 말',
     message:
-      '까마귀는 뉴스 속 위험과 한계를 짚어 줘요. 부정적 성어는 사건만 묘사하며 특정 개인을 가리키지 않아요. 논평이 아니라 언어 학습을 위한 표현이에요.',
+      '까마귀는 뉴스 속 위험과 한계를 짚어 줘요. 부정적인 성어는 사건만 묘사하며 특정 개인을 가리키지 않아요. 논평이 아니라 언어 학습을 위한 표현이에요.',
   },
   offlineBanner: '오프라인 · 저장된 뉴스를 보여 드려요',
   staleBanner: '업데이트 실패 · 저장된 뉴스를 보여 드려요',
@@ -50,7 +50,7 @@ export const news: Translation<typeof source> = {
     message: '뉴스는 사흘 동안만 보관돼요. 오늘의 뉴스를 확인해 보세요.',
   },
   welcome: {
-    message: '카드를 누르면 뒤집혀 다른 시각이 나와요. 성어를 누르면 자세히 배울 수 있어요.',
+    message: '카드를 눌러 뒤집으면 다른 관점이 나와요. 성어를 누르면 자세히 배울 수 있어요.',
     studentMessage: '카드에는 긍정적인 표현만 나와요. 성어를 누르면 자세히 배울 수 있어요.',
     title: '환영해요!',
   },

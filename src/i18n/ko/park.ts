@@ -8,7 +8,7 @@ export const park: Translation<typeof source> = {
   openDetail: '자세히 보기',
   announcement: '%{name}의 한마디: %{idiom}',
   failure: {
-    title: '정원을 표시할 수 없어요',
+    title: '공원을 표시할 수 없어요',
     message: '친구들은 그대로 있어요. 아래 얼굴을 눌러 보세요.',
   },
   characters: {
@@ -17,7 +17,7 @@ export const park: Translation<typeof source> = {
       greeting: '야옹! 낮잠 자기 딱 좋아.',
     },
     tuxedoCat: {
-      name: '고양이 깜깨',
+      name: '고양이 참깨',
       greeting: '쉿, 잉어를 세는 중이야.',
     },
     brownDog: {
@@ -30,7 +30,7 @@ export const park: Translation<typeof source> = {
     },
     confucius: {
       name: '공자',
-      greeting: '멀리서 벗이 오니 기쁘구나.',
+      greeting: '멀리서 벗이 오니 즐겁구나.',
     },
     zhugeLiang: {
       name: '제갈량',

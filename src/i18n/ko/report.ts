@@ -18,7 +18,7 @@ export const report: Translation<typeof source> = {
     missingReason: '먼저 사유를 선택해 주세요.',
     textTooLong: '%{limit}자 이내로 줄여 주세요.',
   },
-  thanks: '고마워요! 곧 확인할게요.',
+  thanks: '알려 주셔서 고마워요! 곧 확인할게요.',
   thanksOffline: '고마워요! 인터넷에 연결되면 신고를 보낼게요.',
   refused: '신고를 보내지 못했어요. %{explanation}',
 };

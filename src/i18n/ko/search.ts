@@ -8,7 +8,7 @@ export const search: Translation<typeof source> = {
   tips: {
     title: '원하는 방식으로 찾아보세요',
     message:
-      '한자, 주음부호, 병음, 뜻으로 찾을 수 있어요. 성조와 띄어쓰기는 생략해도 되고 오프라인에서도 돼요.',
+      '한자, 주음부호, 병음, 뜻으로 찾을 수 있어요. 성조와 띄어쓰기는 생략해도 되고 오프라인에서도 검색할 수 있어요.',
   },
   inTheNews: '오늘 뉴스 속 성어',
   noMatch: {

@@ -6,7 +6,7 @@ export const settings: Translation<typeof source> = {
   learning: '학습',
   studentMode: {
     title: '학생 모드',
-    description: '민감한 뉴스를 숨기고 긍정적인 성어와 전체 연령 광고만 보여 줘요.',
+    description: '민감한 뉴스를 숨기고 긍정적인 성어와 전 연령 대상 광고만 보여 드려요.',
   },
   appearance: '화면',
   themeModes: {

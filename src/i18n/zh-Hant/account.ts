@@ -31,7 +31,7 @@ export const account: Translation<typeof source> = {
     action: '完成刪除',
   },
   signIn: {
-    syncBenefit: '收藏、筆記和錯題，每支手機都同步',
+    syncBenefit: '收藏、筆記和錯題本，每支手機都同步',
     leaderboardBenefit: '用暱稱參加排行榜',
     privacyBenefit: '我們不會儲存你的姓名和電子郵件',
     platformHint: 'Google 在 iPhone 和 Android 上都能登入；Apple 僅限 iPhone。',
@@ -39,7 +39,7 @@ export const account: Translation<typeof source> = {
     offline: '目前沒有網路，連線後才能登入。',
     unsupported: '這支手機不支援 Google 或 Apple 登入，你的資料仍會儲存在手機裡。',
     inProgress: '登入中…',
-    failed: '登入沒有成功。',
+    failed: '無法登入。',
     done: '已登入，暱稱是「%{name}」',
   },
   signOut: {
@@ -48,7 +48,7 @@ export const account: Translation<typeof source> = {
     message:
       '收藏、筆記和學習進度會留在你的帳號裡，再次登入就會回來。登出後，你會以訪客身分從頭開始。',
     unsent: '還有 %{count} 項變更尚未同步，會先留在這支手機，等你再次登入。',
-    failed: '登出沒有成功。',
+    failed: '無法登出。',
     done: '已登出',
   },
   nickname: {
@@ -59,18 +59,18 @@ export const account: Translation<typeof source> = {
     blank: '請輸入暱稱。',
     tooLong: '最多 %{limit} 個字。',
     refused: '暱稱裡有無法使用的字元。',
-    failed: '暱稱沒有儲存成功。',
+    failed: '無法儲存暱稱。',
     done: '暱稱已儲存',
   },
   deletion: {
     action: '刪除帳號',
     title: '要刪除帳號嗎？',
     message:
-      '伺服器上的收藏、筆記、錯題和排行榜成績都會刪除，姊妹 App 用的也是同一個帳號。刪除後無法復原。',
+      '伺服器上的收藏、筆記、錯題本和排行榜成績都會刪除。姊妹 App 用的也是同一個帳號。刪除後無法復原。',
     question: '這支手機上的資料要怎麼處理？',
     keep: {
       title: '保留',
-      message: '以訪客身分繼續使用，之後會併入下一個在這裡登入的帳號。',
+      message: '以訪客身分繼續使用，資料會併入下一個在這支手機登入的帳號。',
     },
     erase: {
       title: '一併刪除',

@@ -39,7 +39,7 @@ export const common: Translation<typeof source> = {
   },
   storage: {
     readFailed: '有一部分資料無法讀取，已為你保留；其他資料不受影響。',
-    writeFailed: '最新的變更還沒存檔，請先清出一些手機空間。',
+    writeFailed: '最新的變更還沒儲存，請先清出一些手機空間。',
   },
   notFound: {
     title: '這一頁飛走了',

@@ -5,7 +5,7 @@ export const favorites: Translation<typeof source> = {
   searchPlaceholder: '成語、注音或筆記',
   remove: '取消收藏',
   removed: '已取消收藏「%{idiom}」',
-  removedWithNote: '已移除「%{idiom}」和它的筆記',
+  removedWithNote: '已取消收藏「%{idiom}」並刪除筆記',
   export: '匯出 CSV 檔',
   exportFailed: '無法匯出檔案。',
   empty: {
@@ -16,6 +16,6 @@ export const favorites: Translation<typeof source> = {
   noMatch: {
     title: '找不到符合的收藏',
     message: '也許辭典裡查得到。',
-    action: '到辭典裡查',
+    action: '搜尋辭典',
   },
 };

@@ -43,7 +43,7 @@ export const idiom: Translation<typeof source> = {
   },
   discardedNote: {
     title: '這則筆記有另一個版本',
-    message: '同步時，它被較新的修改取代了。還原後會接在目前的筆記後面。',
+    message: '這個版本在同步時被較新的修改取代了。還原後會接在目前的筆記後面。',
     restore: '還原',
     restored: '已加入下方的筆記',
     delete: '刪除',
@@ -67,26 +67,26 @@ export const idiom: Translation<typeof source> = {
       model: 'AI',
       moderator: '鵲報編輯',
     },
-    notice: '教育部的內容一字未改。標示 AI 的部分並非出自教育部，可能有誤，歡迎按旗子回報。',
+    notice: '教育部的內容一字未改。標示 AI 的部分並非出自教育部，可能有誤，歡迎點旗子圖示回報。',
   },
   credit: {
     readingsOnly: '只有讀音依據這部辭典，語義由鵲報以 AI 編寫。',
     terms: '授權條款（%{license}）',
   },
   partial: {
-    offline: '目前離線，連上網路後就會載入例句等其餘內容',
+    offline: '離線中 · 連線後就會載入例句等其餘內容',
     failed: '無法載入例句等其餘內容',
   },
   unavailable: {
-    title: '暫時無法載入這則成語',
-    offline: '目前離線。只要連線一次，辭典就會存在手機裡。',
+    title: '暫時無法載入這個成語',
+    offline: '目前沒有網路。只要連線一次，辭典就會留在手機裡。',
   },
   unknown: {
-    title: '辭典裡沒有這則成語',
+    title: '辭典裡沒有這個成語',
     action: '搜尋辭典',
   },
   hidden: {
-    title: '學生模式不顯示這則成語',
+    title: '學生模式不顯示這個成語',
     message: '學生模式只顯示褒義成語。',
   },
 };

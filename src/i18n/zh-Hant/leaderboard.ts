@@ -25,7 +25,7 @@ export const leaderboard: Translation<typeof source> = {
     message: '只要學一個成語，第一名就是你的。',
   },
   unavailable: {
-    title: '暫時看不到排行榜',
+    title: '暫時無法載入排行榜',
     offline: '目前沒有網路。繼續學吧，連線後會自動送出今天的成績。',
   },
   stale: {

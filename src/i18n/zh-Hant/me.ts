@@ -5,7 +5,7 @@ export const me: Translation<typeof source> = {
   guest: '訪客',
   stats: {
     streak: '連續天數',
-    today: '今天學會',
+    today: '今天已學',
     total: '累計成語',
     week: '最近七天',
   },
@@ -13,10 +13,10 @@ export const me: Translation<typeof source> = {
   goal: {
     title: '今日目標',
     progress: '今日目標 %{goal} 個成語，已學 %{learnedCount} 個',
-    remaining: '再學 %{count} 個成語，就達成今日目標。',
+    remaining: '再學 %{count} 個成語，就能達成今日目標。',
     reached: '今日目標達成！',
     streak: '已經連續學習 %{count} 天。',
-    byDetail: '打開成語的詳細說明',
+    byDetail: '打開成語頁',
     byQuiz: '答對測驗或複習的題目',
     byCrossword: '在成語填字中解出一個成語',
     rule: '每個成語一天只算一次；只是看到卡片不算。',

@@ -35,13 +35,13 @@ export const news: Translation<typeof source> = {
   offlineBanner: '離線中 · 顯示已儲存的新聞',
   staleBanner: '無法更新 · 顯示已儲存的新聞',
   unavailable: {
-    title: '新聞還送不到你手上',
+    title: '暫時收不到新聞',
     offline: '目前沒有網路。只要連線一次，最近三天的新聞就會留在手機裡。',
     visitPark: '先去公園逛逛',
   },
   empty: {
     title: '還沒有新聞',
-    message: '藍鵲正在外頭收集今天的消息。',
+    message: '藍鵲正在外頭蒐集今天的消息。',
     categoryMessage: '這個分類最近三天沒有新聞。',
     showAll: '看全部新聞',
   },

@@ -8,7 +8,7 @@ export const park: Translation<typeof source> = {
   openDetail: '看詳解',
   announcement: '%{name}說：%{idiom}',
   failure: {
-    title: '目前無法顯示庭園',
+    title: '目前無法顯示公園',
     message: '朋友們都還在，點下方的頭像就能學成語。',
   },
   characters: {

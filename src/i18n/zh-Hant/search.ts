@@ -13,7 +13,7 @@ export const search: Translation<typeof source> = {
   noMatch: {
     title: '找不到符合的成語',
     message: '試試少打幾個字，或是省略聲調。',
-    action: '重新查詢',
+    action: '清除搜尋',
   },
   unavailable: {
     title: '辭典還沒下載',
