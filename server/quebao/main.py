@@ -1,5 +1,6 @@
 """The API entry point: `uvicorn --factory quebao.main:create_production_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -67,8 +68,16 @@ def create_app(settings: Settings, token_verifier: TokenVerifier) -> FastAPI:
     return app
 
 
-def create_production_app() -> FastAPI:
+def create_process_app(settings: Settings, token_verifier: TokenVerifier) -> FastAPI:
+    """Create the only app of this process, and apply the settings that affect the whole process."""
     configure_logging()
+    app = create_app(settings, token_verifier)
+    # A full garbage collection would otherwise scan every imported module while requests wait.
+    gc.freeze()
+    return app
+
+
+def create_production_app() -> FastAPI:
     settings = load_settings()
     reject_placeholder_secret(settings)
-    return create_app(settings, create_token_verifier(settings))
+    return create_process_app(settings, create_token_verifier(settings))

@@ -2,7 +2,8 @@
 
 from dataclasses import dataclass
 
-from sqlmodel import Session, func, select
+from sqlalchemy import Connection
+from sqlmodel import func, select
 
 from quebao.accounts.errors import RevokedSessionError
 from quebao.accounts.models import Account
@@ -23,8 +24,8 @@ class Caller:
     board_version: int
 
 
-def get_caller(session: Session, *, session_id: str) -> Caller:
-    row = session.connection().execute(CALLER_QUERY, {"session_id": session_id}).first()
+def get_caller(connection: Connection, *, session_id: str) -> Caller:
+    row = connection.execute(CALLER_QUERY, {"session_id": session_id}).first()
     if row is None:
         raise RevokedSessionError
     return Caller(*row)

@@ -81,8 +81,8 @@ class ChangeNotifier:
 
     def _load_version_for_session(self, session_id: str) -> int:
         """Return the version, or raise `InvalidSessionError` if `session_id` is revoked."""
-        with self._resources.begin_session() as session:
-            return get_caller(session, session_id=session_id).board_version
+        with self._resources.engine.connect() as connection:
+            return get_caller(connection, session_id=session_id).board_version
 
 
 async def _receive_text(websocket: WebSocket, *, timeout_seconds: float) -> str | None:

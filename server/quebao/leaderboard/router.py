@@ -55,8 +55,8 @@ async def get_leaderboard(
 
     # `SessionDep` would cost this frequently reloaded route two thread switches and a COMMIT.
     def load_leaderboard() -> Leaderboard:
-        with Session(resources.engine) as session:
-            caller = get_caller(session, session_id=session_id)
+        with resources.engine.connect() as connection, Session(connection) as session:
+            caller = get_caller(connection, session_id=session_id)
             return reader.get_leaderboard(session, caller=caller, period=period, student=student)
 
     async with request.app.state.leaderboard_semaphore:

@@ -114,7 +114,8 @@ def _describe_first_problem(error: ValidationError) -> str:
 def _find_excess_keys(
     session: Session, account: Account, collection: Collection[Record], new_keys: list[RecordKey]
 ) -> set[RecordKey]:
-    if not new_keys:
+    # Each stored record has taken a sequence number, so most accounts need no count.
+    if not new_keys or account.sync_sequence + len(new_keys) <= MAX_RECORD_COUNT:
         return set()
     free_count = MAX_RECORD_COUNT - collection.count_records(session, user_id=account.id)
     return set(new_keys[max(free_count, 0) :])

@@ -88,6 +88,22 @@ def test_every_variant_links_to_a_stored_main_entry(idioms):
     assert {idioms[main_entry_id]["main_entry_id"] for main_entry_id in main_entry_ids} == {None}
 
 
+@pytest.mark.parametrize(
+    ("variant_id", "main_entry_id", "sense_indexes"),
+    [
+        ("清風兩袖", "兩袖清風", [1]),
+        ("猶魚有水", "如魚得水", [0]),
+        ("難弟難兄", "難兄難弟", [0, 1]),
+    ],
+)
+def test_numbered_pointer_selects_its_senses(idioms, variant_id, main_entry_id, sense_indexes):
+    main_senses = idioms[main_entry_id]["senses"]
+
+    meanings = [sense["meaning"] for sense in idioms[variant_id]["senses"]]
+
+    assert meanings == [main_senses[index]["meaning"] for index in sense_indexes]
+
+
 def test_no_variant_definition_has_citations(idioms):
     definitions = [idiom["definition"] or "" for idiom in idioms.values() if idiom["main_entry_id"]]
 

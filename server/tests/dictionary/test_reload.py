@@ -2,8 +2,9 @@ import time
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from sqlalchemy import event
 
-from quebao.dictionary.loader import load_dictionary
+from quebao.dictionary.loader import begin_load_session, load_dictionary
 from quebao.idioms.derivation import Enrichment, apply_enrichment
 from quebao.idioms.models import DictionaryName, Idiom, Polarity
 from tests.builders import build_idiom
@@ -180,13 +181,15 @@ def test_reports_progress_up_to_the_total(load_file, tmp_path):
     assert reports[-1] == (2, 2)
 
 
-def test_simultaneous_first_loads_add_each_entry_once(load_file, tmp_path):
+def test_simultaneous_first_loads_add_each_entry_once(resources, tmp_path):
     path = write_workbook(tmp_path / LATER_FILE_NAME, [build_main_row(), build_variant_row()])
 
-    def load_with_delayed_commit(_):
-        return load_file(path, report_progress=lambda *_: time.sleep(0.5))
+    def load_with_delayed_insert(_):
+        with begin_load_session(resources) as session:
+            event.listen(session, "before_flush", lambda *_: time.sleep(0.5), once=True)
+            return load_dictionary(session, path=path)
 
     with ThreadPoolExecutor(2) as executor:
-        summaries = list(executor.map(load_with_delayed_commit, range(2)))
+        summaries = list(executor.map(load_with_delayed_insert, range(2)))
 
     assert sorted(summary.added_count for summary in summaries) == [0, 2]
