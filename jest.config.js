@@ -3,7 +3,6 @@ const ES_MODULE_PACKAGES = [
   '@?expo',
   'standard-navigation',
   'lucide-react-native',
-  '@shopify/flash-list',
   'three',
 ];
 

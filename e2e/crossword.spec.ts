@@ -25,7 +25,7 @@ test('a whole crossword works after a restart offline', async ({ page }) => {
   await waitForOfflineCache(page);
   await setOnline(page, false);
   await page.goto('/crossword');
-  const progress = await page.getByRole('img', { name: /words done/ }).innerText();
+  const progress = await page.getByRole('img', { name: /idioms done/ }).innerText();
   const wordCount = Number(progress.at(-1));
 
   for (let wordIndex = 0; wordIndex < wordCount; wordIndex += 1) {

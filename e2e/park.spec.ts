@@ -158,7 +158,7 @@ test('the scene keeps drawing without input', async ({ page }) => {
 test('the portraits give idioms when WebGL is unavailable', async ({ page }) => {
   await disableWebGl(page);
   await openApp(page, '/park');
-  await page.getByText('The garden can’t be shown').waitFor();
+  await page.getByText('The Park can’t be shown').waitFor();
 
   await clickButton(page, 'Confucius');
 

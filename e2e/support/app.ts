@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-export const GUEST_ID = 'guest-e2e';
+const GUEST_ID = 'guest-e2e';
 
 /** The newest sample story. */
 export const FIRST_STORY = {

@@ -5,7 +5,7 @@ import { reportStorageProblem } from './problems';
 import { flushRows, getUnsavedRows, lockKey, stageRows } from './rowWriter';
 
 /** Stored with every row of user data. A release that raises it must migrate older rows. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
 

@@ -25,7 +25,7 @@ interface HeaderProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function BackButton(): ReactNode {
+function BackButton(): ReactNode {
   const translate = useTranslate();
   return (
     <IconButton

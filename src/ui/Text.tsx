@@ -46,7 +46,7 @@ export interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
 }
 
-export function getTextStyle(variant: TextVariant, language: Language): TextStyle {
+function getTextStyle(variant: TextVariant, language: Language): TextStyle {
   const { face, ...metrics } = VARIANTS[variant];
   return { ...metrics, ...(language === 'en' ? face.latin : face.cjk) };
 }

@@ -4,6 +4,7 @@ import { discardedNotes } from '@/storage/discardedNotes';
 import { favorites } from '@/storage/favorites';
 import { getOwnerId } from '@/storage/owner';
 import { createGuestId, switchOwner } from '@/storage/ownerSwitch';
+import { updateSettings } from '@/storage/settings';
 
 import { buildFavorite } from '../builders';
 import { fakeAsyncStorage } from '../fakes/asyncStorage';
@@ -73,6 +74,15 @@ describe('saving', () => {
     await saveNote('ㄔㄨ');
 
     expect(getField().props.defaultValue).toBe('');
+  });
+
+  it('keeps the typed text when a theme change resets the native field', async () => {
+    await receiveSyncedNote('kitchen');
+    await saveNote('kitchen sink');
+
+    await act(() => updateSettings({ themeMode: 'dark' }));
+
+    expect(getField().props.defaultValue).toBe('kitchen sink');
   });
 
   it('keeps the star when the note is erased', async () => {

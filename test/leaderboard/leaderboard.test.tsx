@@ -85,7 +85,7 @@ it('hides cached nicknames when student mode is turned on offline', async () => 
 
   await act(() => updateSettings({ studentMode: true }));
 
-  await screen.findByText('The rankings can’t be loaded');
+  await screen.findByText('The leaderboard can’t be loaded');
   expect(screen.queryByText('Noor')).toBeNull();
 });
 
@@ -96,7 +96,7 @@ it('shows no rank of the previous account', async () => {
 
   await signIn('apple');
 
-  await screen.findByText('The rankings can’t be loaded');
+  await screen.findByText('The leaderboard can’t be loaded');
   expect(screen.queryByText('alice-nickname')).toBeNull();
 });
 
@@ -113,7 +113,7 @@ it('loads on retry after a failure', async () => {
   const restoreHandler = replaceHandler('GET /leaderboard', () => buildErrorReply(503));
   await signIn();
   await navigateTo('/leaderboard');
-  await screen.findByText('The rankings can’t be loaded');
+  await screen.findByText('The leaderboard can’t be loaded');
   restoreHandler();
 
   await pressButton('Try again');

@@ -11,7 +11,7 @@ import { pressButton, pressControl } from '../interactions';
 import { renderApp } from '../renderApp';
 import { createFakeGl } from './fakeGl';
 
-const FAILURE_TITLE = 'The garden can’t be shown';
+const FAILURE_TITLE = 'The Park can’t be shown';
 const NodeFinalizationRegistry = FinalizationRegistry;
 const REFRESH_COUNT = 3;
 const frameCallbacks = new Set();

@@ -84,7 +84,7 @@ it('drops a refused report with a toast', async () => {
   await submitWithReply(buildErrorReply(404, 'not_found'));
 
   expect(
-    screen.getByText('Your report couldn’t be sent. It’s no longer available.'),
+    screen.getByText('Your report couldn’t be sent. This is no longer available.'),
   ).toBeOnTheScreen();
   expect(listStates()).toEqual([]);
 });

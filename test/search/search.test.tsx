@@ -40,3 +40,11 @@ it('explains that the dictionary needs one connection', async () => {
 
   expect(await screen.findByText('The dictionary isn’t here yet')).toBeOnTheScreen();
 });
+
+it('does not let the native field restore a cleared initial query', async () => {
+  await renderApp('/search?query=weiyu');
+
+  await pressButton('Clear');
+
+  expect(screen.getByRole('searchbox').props.defaultValue).toBe('');
+});

@@ -19,3 +19,12 @@ it('credits the loaded version of the dictionary in About', async () => {
 
   expect(await screen.findByText(/《成語典》（版本編號：2020_20260929）/)).toBeOnTheScreen();
 });
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+] as const)('gives native dialogs the %s theme', async (themeMode, expectedScheme) => {
+  const { setNativeColorScheme } = await renderApp('/settings', { settings: { themeMode } });
+
+  expect(setNativeColorScheme).toHaveBeenLastCalledWith(expectedScheme);
+});

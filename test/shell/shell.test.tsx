@@ -63,5 +63,5 @@ it('says so when storage is full', async () => {
 
   await act(async () => toggleFavorite('未雨綢繆'));
 
-  expect(await screen.findByText(/Free some space on this phone/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Free up some space on this phone/)).toBeOnTheScreen();
 });

@@ -62,7 +62,7 @@ export function gradeAnswers({ questions, answers }: AnswerSheet): boolean[] {
   return answers.map((answer, index) => answer === questions[index]?.answerIndex);
 }
 
-export function getScore(answerSheet: AnswerSheet): number {
+function getScore(answerSheet: AnswerSheet): number {
   return gradeAnswers(answerSheet).filter(Boolean).length;
 }
 

@@ -34,13 +34,13 @@ export const common = {
     unexpectedResponse:
       'This network sent an unexpected response. You may need to sign in to the Wi-Fi.',
     rateLimited: 'Too many requests. Please wait a moment.',
-    notFound: 'It’s no longer available.',
+    notFound: 'This is no longer available.',
     refused: 'The server didn’t accept this request.',
     linkFailed: 'The link couldn’t be opened.',
   },
   storage: {
     readFailed: 'Some saved data couldn’t be read. It has been kept, and everything else is fine.',
-    writeFailed: 'Your latest changes aren’t saved yet. Free some space on this phone.',
+    writeFailed: 'Your latest changes aren’t saved yet. Free up some space on this phone.',
   },
   notFound: {
     title: 'This page has flown away',

@@ -2,7 +2,7 @@ export const crossword = {
   title: 'Crossword',
   description: 'A new board every time.',
   wordRange: '5 to 8 idioms',
-  progress: '%{count} of %{total} words done',
+  progress: '%{count} of %{total} idioms done',
   across: 'Across %{number}',
   down: 'Down %{number}',
   previousClue: 'Previous clue',

@@ -29,7 +29,7 @@ export const leaderboard = {
     message: 'Learn one idiom and it’s yours.',
   },
   unavailable: {
-    title: 'The rankings can’t be loaded',
+    title: 'The leaderboard can’t be loaded',
     offline: 'You’re offline. Keep learning: today’s count is sent when you reconnect.',
   },
   stale: {

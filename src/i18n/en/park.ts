@@ -5,7 +5,7 @@ export const park = {
   openDetail: 'Learn more',
   announcement: '%{name} says %{idiom}',
   failure: {
-    title: 'The garden can’t be shown',
+    title: 'The Park can’t be shown',
     message: 'Your friends are still here. Tap a portrait below.',
   },
   characters: {

@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Polarity } from '@/api/generated/types.gen';
-import { useLanguage, useTranslate } from '@/i18n/translate';
 
 import { layout } from '../layout';
-import type { ColorName } from '../palettes';
 import { Text } from '../Text';
 import { usePalette } from '../theme';
-import { MAX_CHROME_FONT_SCALE } from '../tokens';
 
 const SEALS = {
   positive: { character: '褒', background: 'accent', foreground: 'onAccent' },
@@ -43,26 +40,3 @@ export function Seal({ polarity, size = 24 }: SealProps): ReactNode {
     </View>
   );
 }
-
-/** The seal, with its meaning in words for users who do not read Chinese. */
-export function LabelledSeal({
-  color,
-  ...sealProps
-}: SealProps & { color?: ColorName }): ReactNode {
-  const translate = useTranslate();
-  const language = useLanguage();
-  return (
-    <View style={styles.labelled}>
-      <Seal {...sealProps} />
-      {language !== 'zh-Hant' && (
-        <Text variant="label" color={color} maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
-          {translate(`common.polarity.${sealProps.polarity}`)}
-        </Text>
-      )}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  labelled: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-});
