@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, type RefObject, useDeferredValue, useRef, useState } from 'react';
-import { type TextInput, View } from 'react-native';
+import { Platform, type TextInput, View } from 'react-native';
 
 import { useTranslate } from '@/i18n/translate';
 
@@ -14,7 +14,7 @@ import { MAX_CHROME_FONT_SCALE, radius, spacing } from './tokens';
 interface SearchInput {
   /** The trimmed text. It lags behind typing while results render. */
   query: string;
-  initialText: string;
+  text: string;
   inputRef: RefObject<TextInput | null>;
   setText: (text: string) => void;
   clearText: () => void;
@@ -30,7 +30,7 @@ export function useSearchInput(initialText = ''): SearchInput {
     setText('');
   }
 
-  return { query, initialText, inputRef, setText, clearText };
+  return { query, text, inputRef, setText, clearText };
 }
 
 interface SearchFieldProps {
@@ -44,7 +44,7 @@ export function SearchField({ input, placeholder, autoFocus }: SearchFieldProps)
   const styles = useStyles();
   const palette = usePalette();
   const translate = useTranslate();
-  const { query, initialText, inputRef, setText, clearText } = input;
+  const { query, text, inputRef, setText, clearText } = input;
   return (
     <View style={styles.frame}>
       <Icon icon={Search} color="onPrimaryMuted" size={20} />
@@ -54,8 +54,11 @@ export function SearchField({ input, placeholder, autoFocus }: SearchFieldProps)
         label={placeholder}
         placeholder={placeholder}
         placeholderTextColor={palette.onPrimaryMuted}
-        selectionColor={palette.highlight}
-        defaultValue={initialText}
+        // Android draws `selectionColor` opaque, which would hide the selected white text.
+        selectionColor={Platform.select({ ios: palette.highlight })}
+        cursorColor={palette.highlight}
+        selectionHandleColor={palette.highlight}
+        text={text}
         onChangeText={setText}
         autoFocus={autoFocus}
         autoCapitalize="none"

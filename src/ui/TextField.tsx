@@ -1,23 +1,46 @@
-import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
 
 import { Text } from './Text';
-import { createStyles, useTheme } from './theme';
+import { createStyles, usePalette, useTheme } from './theme';
 import { MAX_CHROME_FONT_SCALE, radius, spacing } from './tokens';
 
 // `value` and `maxLength` both break Zhuyin, Korean and Japanese composition.
-export interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLength'> {
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  'value' | 'defaultValue' | 'maxLength'
+> {
   /** What a screen reader says. */
   label: string;
+  /** The initial text, and then the last text that `onChangeText` reported. */
+  text?: string;
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, style, ...props }: TextFieldProps): ReactNode {
+/**
+ * A changing `defaultValue` rewrites the native field, which breaks composition. So it follows
+ * `text` only when React Native resets the field to it: on a change of color or text size, and on
+ * Android at the first layout after `clear()`.
+ */
+function useDefaultValue(text: string): string {
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const [snapshot, setSnapshot] = useState({ text, palette, fontScale });
+  const isCleared = text === '' && snapshot.text !== '';
+  if (isCleared || palette !== snapshot.palette || fontScale !== snapshot.fontScale) {
+    setSnapshot({ text, palette, fontScale });
+  }
+  return snapshot.text;
+}
+
+export function TextField({ label, text = '', style, ...props }: TextFieldProps): ReactNode {
+  const defaultValue = useDefaultValue(text);
   const styles = useStyles();
   const { palette, colorScheme } = useTheme();
   return (
     <TextInput
       aria-label={label}
+      defaultValue={defaultValue}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={2}
       placeholderTextColor={palette.textMuted}

@@ -24,8 +24,8 @@ import { useSheetAction } from './useSheetAction';
 export function NicknameSheet(): ReactNode {
   const translate = useTranslate();
   const session = useSession((state) => state.session);
-  const [initialNickname] = useState(session?.displayName ?? '');
-  const [nickname, setNickname] = useState(initialNickname);
+  const [text, setText] = useState(session?.displayName ?? '');
+  const nickname = normalizeNickname(text);
   const [refusedNickname, setRefusedNickname] = useState<string>();
   const [isSaved, setIsSaved] = useState(false);
   const { isBusy, runAction, dismissFailure } = useSheetAction('account.nickname.failed');
@@ -66,10 +66,10 @@ export function NicknameSheet(): ReactNode {
             autoCorrect={false}
             returnKeyType="done"
             label={translate('account.nickname.title')}
-            defaultValue={initialNickname}
-            onChangeText={(text) => {
+            text={text}
+            onChangeText={(nextText) => {
               dismissFailure();
-              setNickname(normalizeNickname(text));
+              setText(nextText);
             }}
             onSubmitEditing={() => void runAction(saveNickname)}
           />

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_REPORT_TEXT_LENGTH } from '@/core/reports';
@@ -19,8 +19,6 @@ interface DetailsFieldProps {
 
 export function DetailsField({ text, onChange }: DetailsFieldProps): ReactNode {
   const translate = useTranslate();
-  // A changing `defaultValue` rewrites the native field, which breaks composition.
-  const [initialText] = useState(text);
   const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
   const label = translate('report.textLabel');
   const length = countCodePoints(text);
@@ -38,7 +36,7 @@ export function DetailsField({ text, onChange }: DetailsFieldProps): ReactNode {
         multiline
         label={label}
         placeholder={translate('report.textPlaceholder')}
-        defaultValue={initialText}
+        text={text}
         onChangeText={onChange}
         style={{ minHeight: height, maxHeight: height }}
       />

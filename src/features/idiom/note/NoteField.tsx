@@ -8,8 +8,8 @@ import { getNoteText, subscribeToNotes, writeNoteDraft } from './noteActions';
 /** An uncontrolled field. It is remounted when sync, an undo or a restore changes the note. */
 export function NoteField({ idiomId }: { idiomId: string }): ReactNode {
   const translate = useTranslate();
-  const [field, setField] = useState(() => ({ revision: 0, initialText: getNoteText(idiomId) }));
-  const fieldText = useRef(field.initialText);
+  const [field, setField] = useState(() => ({ revision: 0, text: getNoteText(idiomId) }));
+  const fieldText = useRef(field.text);
 
   useLayoutEffect(
     () =>
@@ -18,7 +18,7 @@ export function NoteField({ idiomId }: { idiomId: string }): ReactNode {
         // A blank note is saved as empty, which must not interrupt typing.
         if (text.trim() === fieldText.current.trim()) return;
         fieldText.current = text;
-        setField(({ revision }) => ({ revision: revision + 1, initialText: text }));
+        setField(({ revision }) => ({ revision: revision + 1, text }));
       }),
     [idiomId],
   );
@@ -29,9 +29,10 @@ export function NoteField({ idiomId }: { idiomId: string }): ReactNode {
       multiline
       label={translate('idiom.note.title')}
       placeholder={translate('idiom.note.placeholder')}
-      defaultValue={field.initialText}
+      text={field.text}
       onChangeText={(text) => {
         fieldText.current = text;
+        setField(({ revision }) => ({ revision, text }));
         writeNoteDraft(idiomId, text);
       }}
     />
