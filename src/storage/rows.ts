@@ -1,11 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
+import { splitIntoChunks } from '@/core/arrays';
+
 import { reportStorageProblem } from './problems';
 import { flushRows, getUnsavedRows, lockKey, stageRows } from './rowWriter';
 
 /** Stored with every row of user data. A release that raises it must migrate older rows. */
 const FORMAT_VERSION = 1;
+
+// `multiGet` removes duplicate keys with `indexOf`, so its time is quadratic in their number.
+const MAX_KEYS_PER_READ = 500;
+
+type StoredText = readonly [key: string, text: string | null];
 
 const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
 
@@ -46,10 +53,15 @@ export async function readRows<Data>(
   return rows;
 }
 
-async function readTexts(
-  keys: readonly string[],
-): Promise<readonly (readonly [string, string | null])[]> {
-  if (keys.length === 0) return [];
+async function readTexts(keys: readonly string[]): Promise<StoredText[]> {
+  const texts: StoredText[] = [];
+  for (const batch of splitIntoChunks(keys, MAX_KEYS_PER_READ)) {
+    texts.push(...(await readBatch(batch)));
+  }
+  return texts;
+}
+
+async function readBatch(keys: readonly string[]): Promise<readonly StoredText[]> {
   try {
     return await AsyncStorage.multiGet(keys);
   } catch {
