@@ -1,3 +1,5 @@
+import { Appearance } from 'react-native';
+
 import { deviceSpeechEngine } from '@/services/device/speechEngine';
 import type { Services } from '@/services/Services';
 
@@ -5,7 +7,7 @@ import { devCardSharer } from './cardSharer';
 import { devFileExporter } from './fileExporter';
 import { devIdentityProviders } from './identityProviders';
 import { devReminderServices } from './reminders';
-import { getDevApiUrl } from './runtime';
+import { getDevApiUrl, isBrowser } from './runtime';
 import { StubAdSlot } from './StubAdSlot';
 import { devTokenStore } from './tokenStore';
 
@@ -15,6 +17,7 @@ export const devServices: Services = {
   cardSharer: devCardSharer,
   fileExporter: devFileExporter,
   identityProviders: devIdentityProviders,
+  setNativeColorScheme: isBrowser ? () => undefined : Appearance.setColorScheme,
   speechEngine: deviceSpeechEngine,
   tokenStore: devTokenStore,
   ...devReminderServices,

@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { ColorSchemeName } from 'react-native';
 
 import type { AdSlot } from './adSlot';
 import type { CardSharer } from './cardSharer';
@@ -17,6 +18,8 @@ export interface Services {
   identityProviders: readonly IdentityProvider[];
   notificationPermission: NotificationPermission;
   reminderScheduler: ReminderScheduler;
+  /** Sets the color scheme of what the system draws, such as dialogs and scroll indicators. */
+  setNativeColorScheme: (colorScheme: ColorSchemeName) => void;
   speechEngine: SpeechEngine;
   TimePicker: TimePicker;
   tokenStore: TokenStore;

@@ -14,6 +14,7 @@ export function createFakeServices() {
     fileExporter: { exportFile: jest.fn().mockResolvedValue(undefined) },
     notificationPermission: new FakeNotificationPermission(),
     reminderScheduler: new FakeReminderScheduler(),
+    setNativeColorScheme: jest.fn(),
     speechEngine: new FakeSpeechEngine(),
     TimePicker: FakeTimePicker,
     ...createFakeAccountServices(),

@@ -8,9 +8,11 @@ import { useFavoriteDetailPrefetch } from '@/features/idiom/useFavoriteDetailPre
 import { reportSender } from '@/features/report/reportSender';
 import { useReminderSchedule } from '@/features/settings/useReminderSchedule';
 import { translateMessage } from '@/i18n/translate';
+import { useServices } from '@/services/Services';
 import { useOwner } from '@/storage/owner';
 import { clearStorageProblem, useStorageProblem } from '@/storage/problems';
 import { flushRows } from '@/storage/rowWriter';
+import { useSettings } from '@/storage/settings';
 import { startWriteQueue } from '@/storage/writeQueueRunner';
 import { startClock } from '@/ui/clock';
 import { dismissAllToasts, showRetryToast, showToast } from '@/ui/toast';
@@ -24,6 +26,7 @@ export function BackgroundTasks(): null {
   useEffect(() => runWriteQueue(), []);
   // An undo that outlived its owner would write that owner's note into the next one's records.
   useEffect(() => useOwner.subscribe(dismissAllToasts), []);
+  useNativeColorScheme();
   useStorageProblemToast();
   useAccountSync();
   useFavoriteDetailPrefetch();
@@ -35,6 +38,14 @@ function runWriteQueue(): () => void {
   const { retryNow, stop } = startWriteQueue([reportSender, ...accountSenders]);
   const cleanups = [subscribeToResume(retryNow), useSession.subscribe(retryNow), stop];
   return () => cleanups.forEach((cleanUp) => cleanUp());
+}
+
+function useNativeColorScheme(): void {
+  const { setNativeColorScheme } = useServices();
+  const themeMode = useSettings((settings) => settings.themeMode);
+  useEffect(() => {
+    setNativeColorScheme(themeMode === 'system' ? 'unspecified' : themeMode);
+  }, [setNativeColorScheme, themeMode]);
 }
 
 function useStorageProblemToast(): void {

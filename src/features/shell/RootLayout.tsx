@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -46,15 +46,18 @@ export function RootLayout(): ReactNode {
 }
 
 function RootStack(): ReactNode {
-  const palette = usePalette();
+  const { background } = usePalette();
+  // The navigator shows its theme's background behind the screens during a transition.
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
   return (
-    <Stack
-      screenLayout={({ children }) => <ScreenBoundary hasBackButton>{children}</ScreenBoundary>}
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        contentStyle: { backgroundColor: palette.background },
-        ...(route.name.startsWith('sheets/') && SHEET_OPTIONS),
-      })}
-    />
+    <NavigationThemeProvider value={theme}>
+      <Stack
+        screenLayout={({ children }) => <ScreenBoundary hasBackButton>{children}</ScreenBoundary>}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          ...(route.name.startsWith('sheets/') && SHEET_OPTIONS),
+        })}
+      />
+    </NavigationThemeProvider>
   );
 }

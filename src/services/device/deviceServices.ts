@@ -1,3 +1,5 @@
+import { Appearance } from 'react-native';
+
 import type { Services } from '../Services';
 import { deviceCardSharer } from './cardSharer';
 import { DeviceTimePicker } from './DeviceTimePicker';
@@ -19,6 +21,7 @@ export const deviceServices: Services = {
   identityProviders: deviceIdentityProviders,
   notificationPermission: deviceNotificationPermission,
   reminderScheduler: deviceReminderScheduler,
+  setNativeColorScheme: Appearance.setColorScheme,
   speechEngine: deviceSpeechEngine,
   TimePicker: DeviceTimePicker,
   tokenStore: deviceTokenStore,
