@@ -1,11 +1,46 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import { withEntitlementsPlist, withGradleProperties } from 'expo/config-plugins';
 import path from 'node:path';
 
 // Android's default of 6 MB does not hold the catalog beside several years of records.
 const ASYNC_STORAGE_SIZE_MB = 64;
 const ICON_BACKGROUND = '#21449C';
 const APPLICATION_ID = 'app.quebao';
+
+/** Permissions that the template and the libraries declare, and that the app does not use. */
+const BLOCKED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  // expo-notifications' dependencies: push messages, the install referrer and launcher badges.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+/** expo-notifications always adds the push entitlement, which a local reminder does not need. */
+function removePushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+}
 
 /** `assetDirectory` is relative to the Expo root, which is `dev/` for the dev entry. */
 export function buildConfig(assetDirectory: string): ExpoConfig {
@@ -22,8 +57,12 @@ export function buildConfig(assetDirectory: string): ExpoConfig {
     ios: {
       bundleIdentifier: APPLICATION_ID,
       usesAppleSignIn: true,
-      // The share sheet's "Save Image" needs this.
-      infoPlist: { NSPhotoLibraryAddUsageDescription: 'Saves the news card to your photos.' },
+      infoPlist: {
+        // The share sheet's "Save Image" needs this.
+        NSPhotoLibraryAddUsageDescription: 'Saves the news card to your photos.',
+        // A guest's records reach a new phone only through the phone's backup.
+        RCTAsyncStorageExcludeFromBackup: false,
+      },
     },
     android: {
       package: APPLICATION_ID,
@@ -31,11 +70,7 @@ export function buildConfig(assetDirectory: string): ExpoConfig {
         foregroundImage: getImagePath('adaptive-icon.png'),
         backgroundColor: ICON_BACKGROUND,
       },
-      blockedPermissions: [
-        'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
-        'android.permission.SYSTEM_ALERT_WINDOW',
-      ],
+      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
     },
     locales: {
       'zh-Hant': {
@@ -59,7 +94,9 @@ export function buildConfig(assetDirectory: string): ExpoConfig {
         'expo-notifications',
         { icon: getImagePath('notification-icon.png'), color: ICON_BACKGROUND },
       ],
-      ['expo-secure-store', { faceIDPermission: false }],
+      // Its Android backup rules leave out AsyncStorage's database. A token in a backup cannot be
+      // decrypted, since its key stays in the phone's keystore.
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
       [
         'expo-splash-screen',
         {
@@ -80,7 +117,7 @@ export function buildConfig(assetDirectory: string): ExpoConfig {
     config.plugins?.push(['@react-native-google-signin/google-signin', { iosUrlScheme }]);
   }
 
-  return withGradleProperties(config, (gradleConfig) => {
+  return withGradleProperties(removePushEntitlement(config), (gradleConfig) => {
     gradleConfig.modResults.push({
       type: 'property',
       key: 'AsyncStorage_db_size_in_MB',
