@@ -11,9 +11,10 @@ import uvicorn
 from dev.app import create_dev_app
 from dev.environment import (
     DEV_DATABASE_NAME,
+    DeveloperSettings,
     DevEnvironmentError,
     build_dev_settings,
-    build_process_environment,
+    build_storage_variables,
     delete_storage,
     prepare_storage,
 )
@@ -45,7 +46,8 @@ def seed_database(
     except DevEnvironmentError as error:
         exit_with_error(str(error))
     resources = create_resources(settings)
-    seed_content(resources)
+    dictionary_path = DeveloperSettings().dictionary_path if database == DEV_DATABASE_NAME else None
+    seed_content(resources, dictionary_path=dictionary_path)
     seed_rivals(resources)
     seed_moderation(resources)
     resources.close()
@@ -72,10 +74,10 @@ def run_api(
 
 
 @commands.command()
-def run_worker(database: DatabaseOption = DEV_DATABASE_NAME) -> None:
+def run_worker() -> None:
     """Replace this process with a Celery worker that also runs the schedule."""
     arguments = ["-A", "quebao.worker", "--quiet", "worker", "--beat", "--concurrency=2"]
-    environment = build_process_environment(build_dev_settings(database))
+    environment = os.environ | build_storage_variables(build_dev_settings(DEV_DATABASE_NAME))
     os.execve(sys.executable, [sys.executable, "-m", "celery", *arguments], environment)
 
 

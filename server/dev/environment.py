@@ -2,6 +2,7 @@
 
 import os
 import re
+from pathlib import Path
 
 from alembic import command
 from alembic.config import Config
@@ -23,11 +24,12 @@ class DevEnvironmentError(Exception):
     """A server is unreachable, or a database name is not one for development."""
 
 
-class ServerAddresses(BaseSettings):
+class DeveloperSettings(BaseSettings):
     model_config = ENVIRONMENT_CONFIG
 
     database_url: str = "mysql+pymysql://root@127.0.0.1:3306"
     redis_url: str = "redis://127.0.0.1:6379/0"
+    dictionary_path: Path | None = None
 
 
 def build_dev_settings(database_name: str) -> Settings:
@@ -36,19 +38,30 @@ def build_dev_settings(database_name: str) -> Settings:
         raise DevEnvironmentError(
             f"database_name {database_name!r} must be quebao_dev or start with quebao_test"
         )
-    addresses = ServerAddresses()
-    database_url = make_url(addresses.database_url).set(database=database_name)
-    return Settings(
+    developer_settings = DeveloperSettings()
+    database_url = make_url(developer_settings.database_url).set(database=database_name)
+    # `model_construct` reads no environment, so tests never reach the developer's model or mail.
+    create_settings = Settings if database_name == DEV_DATABASE_NAME else Settings.model_construct
+    return create_settings(
         database_url=database_url.render_as_string(hide_password=False),
-        redis_url=addresses.redis_url,
+        redis_url=developer_settings.redis_url,
         redis_key_prefix=f"{database_name}:",
         session_secret=SecretStr(DEV_SESSION_SECRET),
     )
 
 
 def build_process_environment(settings: Settings) -> dict[str, str]:
-    """Return the environment in which a worker or a command uses the storage of `settings`."""
-    return os.environ | {
+    """Return an environment with the storage of `settings` and none of the developer's settings."""
+    inherited = {
+        name: value
+        for name, value in os.environ.items()
+        if name.lower() not in Settings.model_fields
+    }
+    return inherited | {"SETTINGS_FILE": os.devnull} | build_storage_variables(settings)
+
+
+def build_storage_variables(settings: Settings) -> dict[str, str]:
+    return {
         "DATABASE_URL": settings.database_url,
         "REDIS_URL": settings.redis_url,
         "REDIS_KEY_PREFIX": settings.redis_key_prefix,

@@ -1,5 +1,6 @@
 """Settings from the environment or `server/.env`. `docs/deployment.md` describes each one."""
 
+import os
 from contextlib import suppress
 from pathlib import Path
 
@@ -11,7 +12,9 @@ from sqlalchemy.exc import ArgumentError
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 PLACEHOLDER_SECRET_PREFIX = "change-me"
 ENVIRONMENT_CONFIG = SettingsConfigDict(
-    env_file=SERVER_DIRECTORY / ".env", env_ignore_empty=True, extra="ignore"
+    env_file=os.environ.get("SETTINGS_FILE", SERVER_DIRECTORY / ".env"),
+    env_ignore_empty=True,
+    extra="ignore",
 )
 
 

@@ -1,6 +1,11 @@
 import pytest
 
-from dev.environment import DevEnvironmentError, build_dev_settings, prepare_storage
+from dev.environment import (
+    DevEnvironmentError,
+    build_dev_settings,
+    build_process_environment,
+    prepare_storage,
+)
 from quebao.settings import Settings, SettingsError, load_settings, reject_placeholder_secret
 
 
@@ -21,6 +26,21 @@ def test_dev_settings_replace_the_database_of_database_url(monkeypatch):
     monkeypatch.setenv("DATABASE_URL", "mysql+pymysql://app@127.0.0.1/production")
 
     assert build_dev_settings("quebao_dev").database_url.endswith("/quebao_dev")
+
+
+@pytest.mark.parametrize(
+    ("database_name", "expected"), [("quebao_dev", "https://model.invalid"), ("quebao_test", None)]
+)
+def test_only_the_dev_database_uses_the_developers_model(monkeypatch, database_name, expected):
+    monkeypatch.setenv("LLM_BASE_URL", "https://model.invalid")
+
+    assert build_dev_settings(database_name).llm_base_url == expected
+
+
+def test_test_processes_inherit_no_setting(monkeypatch):
+    monkeypatch.setenv("MAIL_SERVER", "mail.invalid")
+
+    assert "MAIL_SERVER" not in build_process_environment(build_dev_settings("quebao_test"))
 
 
 def test_dev_settings_refuse_other_database_names():

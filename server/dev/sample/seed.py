@@ -3,8 +3,6 @@
 from datetime import datetime
 from pathlib import Path
 
-from pydantic_settings import BaseSettings
-
 from dev.sample.content import read_editions, read_main_entries
 from dev.sample.idioms import seed_idioms
 from dev.sample.stories import seed_stories
@@ -14,20 +12,13 @@ from quebao.dictionary.errors import DictionaryFormatError
 from quebao.dictionary.loader import begin_load_session, load_dictionary
 from quebao.pipeline.tasks import START_RUN_TASK
 from quebao.resources import Resources
-from quebao.settings import ENVIRONMENT_CONFIG
 
 
-class SampleSettings(BaseSettings):
-    model_config = ENVIRONMENT_CONFIG
-
-    dictionary_path: Path | None = None
-
-
-def seed_content(resources: Resources) -> None:
+def seed_content(resources: Resources, *, dictionary_path: Path | None = None) -> None:
     """Load the dictionaries, then publish the sample stories or start the real pipeline."""
     with resources.begin_session() as session:
         seed_idioms(session, main_entries=read_main_entries())
-    if dictionary_path := SampleSettings().dictionary_path:
+    if dictionary_path:
         _load_workbook(resources, dictionary_path.expanduser())
     if resources.settings.llm_base_url:
         resources.celery.send_task(START_RUN_TASK)

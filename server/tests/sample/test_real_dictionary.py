@@ -73,13 +73,10 @@ def test_no_sample_sentence_equals_one_of_the_ministrys(
     assert split_sentences(sample_texts) & split_sentences(ministry_texts) == set()
 
 
-@pytest.mark.usefixtures("default_environment")
 def test_the_real_workbook_replaces_every_entry_and_keeps_its_enrichment(
-    resources, session, main_entries, real_data_directory, monkeypatch
+    resources, session, main_entries, real_data_directory
 ):
-    monkeypatch.setenv("DICTIONARY_PATH", str(real_data_directory / IDIOMS_PATH))
-
-    seed_content(resources)
+    seed_content(resources, dictionary_path=real_data_directory / IDIOMS_PATH)
 
     for entry in main_entries:
         idiom = session.get(Idiom, entry.text)

@@ -16,8 +16,6 @@ from quebao.stories.models import NewsStory, StoryStatus
 from tests.builders import build_idiom
 from tests.dictionary.workbooks import IDIOMS_FILE_NAME, MEANING, build_main_row, write_workbook
 
-pytestmark = pytest.mark.usefixtures("default_environment")
-
 FIRST_STORY_ID = build_story_id("https://example.com/news/pumping-stations")
 START_TIMES = [
     datetime(2030, 3, 10, hour, minute, tzinfo=TAIPEI)
@@ -142,22 +140,19 @@ def test_a_ministry_entry_is_not_overwritten(resources, insert_rows):
     assert (idiom.dictionary, idiom.meaning) == (DictionaryName.IDIOMS, MEANING)
 
 
-def test_dictionary_path_loads_a_workbook_over_the_sample(resources, monkeypatch, tmp_path):
+def test_dictionary_path_loads_a_workbook_over_the_sample(resources, tmp_path):
     path = write_workbook(tmp_path / IDIOMS_FILE_NAME, [build_main_row()])
-    monkeypatch.setenv("DICTIONARY_PATH", str(path))
 
-    seed_content(resources)
+    seed_content(resources, dictionary_path=path)
 
     idiom = read_rows(resources, Idiom)["未雨綢繆"]
     assert (idiom.dictionary, idiom.meaning) == (DictionaryName.IDIOMS, MEANING)
     assert idiom.meaning_by_lang["en"] == "To get ready before trouble comes."
 
 
-def test_a_missing_workbook_is_reported_with_the_variable(resources, monkeypatch, tmp_path, capsys):
-    monkeypatch.setenv("DICTIONARY_PATH", str(tmp_path / "missing.zip"))
-
+def test_a_missing_workbook_is_reported_with_the_variable(resources, tmp_path, capsys):
     with pytest.raises(typer.Exit):
-        seed_content(resources)
+        seed_content(resources, dictionary_path=tmp_path / "missing.zip")
 
     assert "DICTIONARY_PATH: missing.zip" in capsys.readouterr().err
 
