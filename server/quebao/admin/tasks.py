@@ -7,7 +7,7 @@ from fastapi_mail.errors import ConnectionErrors
 
 from quebao.admin import mail
 from quebao.admin.services import uploads
-from quebao.pipeline.locks import acquire_lock
+from quebao.locks import acquire_lock
 from quebao.resources import get_worker_resources
 
 LOAD_UPLOADS_TASK = "admin.load_pending_uploads"

@@ -17,7 +17,7 @@ from quebao.dictionary.speech import update_speech_texts
 from quebao.dictionary.workbook import read_workbook
 from quebao.idioms.derivation import inherit_from_main_entry
 from quebao.idioms.models import DictionaryName, Idiom
-from quebao.pipeline.locks import wait_for_lock
+from quebao.locks import wait_for_lock
 from quebao.resources import Resources
 
 BATCH_SIZE = 500

@@ -22,6 +22,7 @@ class IdiomSummary(ApiModel):
     polarity: Polarity | None
     speech_text: str | None
     main_entry_id: str | None
+    other_main_entry_ids: list[str]
     synonyms: list[str]
     dictionary: DictionaryName
 
@@ -44,7 +45,6 @@ class IdiomDetail(IdiomSummary):
     origin_story: str | None
     common_error_note: str | None
     antonyms: list[str]
-    other_main_entry_ids: list[str]
 
 
 class IdiomCatalog(ApiModel):

@@ -7,9 +7,9 @@ from sqlmodel import Session, and_, col, func, or_, select
 
 from quebao.clock import get_epoch_ms
 from quebao.idioms.models import DictionaryName, Idiom
+from quebao.locks import acquire_lock
 from quebao.pipeline.enrichment import PENDING_CONDITIONS, enrich_batch, record_failure
 from quebao.pipeline.errors import InvalidReplyError
-from quebao.pipeline.locks import acquire_lock
 from quebao.pipeline.model_client import ModelClient
 from quebao.pipeline.models import DAY_MS, EnrichmentFailure, Step
 from quebao.pipeline.usage import count_calls_today

@@ -15,8 +15,8 @@ from quebao.idioms.derivation import Enrichment, apply_enrichment
 from quebao.idioms.ids import build_idiom_id
 from quebao.idioms.models import Idiom, Polarity
 from quebao.languages import Language, TextByLanguage
+from quebao.locks import wait_for_lock
 from quebao.pipeline.errors import InvalidReplyError, SkipError
-from quebao.pipeline.locks import wait_for_lock
 from quebao.pipeline.model_client import ModelClient
 from quebao.pipeline.models import EnrichmentFailure, Step
 from quebao.pipeline.replies import (

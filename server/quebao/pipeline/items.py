@@ -6,8 +6,8 @@ from sqlmodel import Session, select
 
 from quebao.clock import get_epoch_ms
 from quebao.languages import Language
+from quebao.locks import acquire_lock, wait_for_lock
 from quebao.pipeline.errors import ModelError, SkipError
-from quebao.pipeline.locks import acquire_lock, wait_for_lock
 from quebao.pipeline.model_client import ModelClient
 from quebao.pipeline.models import Outcome, PipelineRun, ReasonCode, RunItem
 from quebao.pipeline.pairing import StoryWriter

@@ -7,10 +7,10 @@ from sqlmodel import Session, col, delete, select
 
 from quebao.clock import get_epoch_ms
 from quebao.idioms.models import Idiom
+from quebao.locks import wait_for_lock
 from quebao.pipeline.errors import ConfigurationError, FeedError
 from quebao.pipeline.feed_config import FeedConfig
 from quebao.pipeline.feed_reader import read_feed
-from quebao.pipeline.locks import wait_for_lock
 from quebao.pipeline.models import DAY_MS, FeedResult, Outcome, PipelineRun, RunItem
 from quebao.pipeline.selection import (
     DEFAULT_MAX_AGE_HOURS,

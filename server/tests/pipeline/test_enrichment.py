@@ -1,10 +1,10 @@
 import pytest
 
 from quebao.idioms.models import DictionaryName, Idiom, Polarity
+from quebao.locks import acquire_lock
 from quebao.pipeline.backlog import BacklogLockedError, enrich_backlog
 from quebao.pipeline.enrichment import enrich_on_demand
 from quebao.pipeline.errors import ModelError
-from quebao.pipeline.locks import acquire_lock
 from quebao.pipeline.models import EnrichmentFailure, Step
 from tests.pipeline.builders import build_unenriched_idiom
 from tests.pipeline.stub_content import build_label, build_translation, list_headwords

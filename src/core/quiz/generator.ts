@@ -3,7 +3,8 @@ import type { IdiomSummary } from '@/api/generated/types.gen';
 import { localizeMeaning, type Language } from '../languages';
 import { createRandom, iterateShuffled, type Random, shuffleItems } from '../random';
 import { listSides, listTodayStories, type Story } from '../stories';
-import { getMainEntryId, listMainEntries } from './idiomRelations';
+import { getMainEntryId } from '../variants';
+import { listMainEntries } from './idiomRelations';
 import { BLANK, hasMeaningIn, type Prompt, quotesIdiom } from './prompts';
 import {
   buildQuestion,

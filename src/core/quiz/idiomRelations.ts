@@ -1,5 +1,7 @@
 import type { IdiomSummary } from '@/api/generated/types.gen';
 
+import { getMainEntryId, isMainEntry } from '../variants';
+
 export type IdiomList = readonly IdiomSummary[];
 export type IdiomsById = ReadonlyMap<string, IdiomSummary>;
 
@@ -20,13 +22,7 @@ export const indexById = memoizeByList(
 );
 
 /** Leaves out the variants, most of which are obscure. */
-export const listMainEntries = memoizeByList((idioms): IdiomList =>
-  idioms.filter(({ mainEntryId }) => mainEntryId === null),
-);
-
-export function getMainEntryId(idiom: IdiomSummary): string {
-  return idiom.mainEntryId ?? idiom.id;
-}
+export const listMainEntries = memoizeByList((idioms): IdiomList => idioms.filter(isMainEntry));
 
 /** True when both could answer one clue: they are the same entry, variants or synonyms. */
 export function areInterchangeable(
@@ -48,7 +44,10 @@ function hasSynonym(idiom: IdiomSummary, other: IdiomSummary, idiomsById: Idioms
   const otherId = getMainEntryId(other);
   const inherited = idiom.mainEntryId && idiomsById.get(idiom.mainEntryId)?.synonyms;
   const synonyms = inherited ? [...idiom.synonyms, ...inherited] : idiom.synonyms;
-  return synonyms.some((id) => (idiomsById.get(id)?.mainEntryId ?? id) === otherId);
+  return synonyms.some((id) => {
+    const synonym = idiomsById.get(id);
+    return (synonym ? getMainEntryId(synonym) : id) === otherId;
+  });
 }
 
 // The general dictionary does not link its variants, which differ by a character or by order.

@@ -1,5 +1,6 @@
 import type { IdiomSummary } from '@/api/generated/types.gen';
 
+import { isMainEntry } from '../variants';
 import { buildReadingKey, buildReadingPattern } from './readingPattern';
 
 interface SearchEntry {
@@ -22,8 +23,8 @@ function normalizeWords(text: string): string {
 }
 
 export function buildSearchIndex(idioms: readonly IdiomSummary[]): SearchIndex {
-  const mainEntries = idioms.filter((idiom) => idiom.mainEntryId === null);
-  const variants = idioms.filter((idiom) => idiom.mainEntryId !== null);
+  const mainEntries = idioms.filter(isMainEntry);
+  const variants = idioms.filter((idiom) => !isMainEntry(idiom));
   return [...mainEntries, ...variants].map((idiom) => {
     const readings = [idiom, ...idiom.alternateReadings];
     return {
