@@ -9,6 +9,7 @@ const MAX_BUNDLE_BYTES = 10_000_000;
 // three's CommonJS build calls a function that only Node has.
 const FORBIDDEN_SOURCE = /^\/(dev|test|e2e|tools)\/|three\.cjs$/;
 const ANDROID_PERMISSIONS = ['INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE'];
+const IOS_ENTITLEMENTS = ['com.apple.developer.applesignin'];
 const IOS_USAGE_DESCRIPTIONS = [
   'NSPhotoLibraryAddUsageDescription',
   // expo-dev-client adds this one, and removes it from release builds.
@@ -16,7 +17,7 @@ const IOS_USAGE_DESCRIPTIONS = [
 ];
 
 interface NativeConfig {
-  ios: { infoPlist: Record<string, unknown> };
+  ios: { infoPlist: Record<string, unknown>; entitlements: Record<string, unknown> };
   android: { manifest: { manifest: { 'uses-permission': { $: Record<string, string> }[] } } };
 }
 
@@ -54,6 +55,7 @@ function checkPermissions({ ios, android }: NativeConfig): void {
     .filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
     .map(({ $: attributes }) => attributes['android:name']?.replace('android.permission.', ''));
   deepEqual(permissions.sort(), ANDROID_PERMISSIONS);
+  deepEqual(Object.keys(ios.entitlements), IOS_ENTITLEMENTS);
   deepEqual(
     Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription')),
     IOS_USAGE_DESCRIPTIONS,

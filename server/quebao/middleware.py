@@ -1,4 +1,4 @@
-"""Request ids, the access log and body limits. Plain ASGI, since every request passes here."""
+"""Request ids, the access log, body limits and caching. Plain ASGI, which costs the least."""
 
 import logging
 import random
@@ -7,7 +7,7 @@ import time
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request, Response
-from starlette.datastructures import Headers
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -90,7 +90,26 @@ class BodyLimitMiddleware:
         await self.app(scope, receive_within_limit, send)
 
 
+class NoStoreMiddleware:
+    """Keeps an account's answers out of the phone's HTTP cache, which would outlive the account."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http" or "authorization" not in Headers(scope=scope):
+            return await self.app(scope, receive, send)
+
+        async def send_uncached(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
+            await send(message)
+
+        await self.app(scope, receive, send_uncached)
+
+
 def add_middleware(app: FastAPI) -> None:
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
 

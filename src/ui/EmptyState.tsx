@@ -1,6 +1,6 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '@/i18n/translate';
 
@@ -13,8 +13,6 @@ import { spacing } from './tokens';
 
 const MIN_PICTURE_HEIGHT = 72;
 const MAX_PICTURE_HEIGHT = 220;
-/** The header, the tab bar, the text and the buttons, at the default text size. */
-const RESERVED_HEIGHT = 500;
 
 interface EmptyStateProps {
   pose?: MascotPose;
@@ -26,13 +24,16 @@ interface EmptyStateProps {
 
 /** Fills a screen under its header for the empty, error and offline states. It scrolls itself. */
 export function EmptyState({ pose, title, message, children }: EmptyStateProps): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
-  const freeHeight = height - RESERVED_HEIGHT * fontScale;
-  const pictureHeight = Math.min(MAX_PICTURE_HEIGHT, Math.max(MIN_PICTURE_HEIGHT, freeHeight));
+  const [pictureHeight, setPictureHeight] = useState(0);
   return (
     <ScreenBody contentContainerStyle={styles.body}>
-      <Landscape style={[styles.picture, { height: pictureHeight }]}>
-        <Magpie pose={pose} size={pictureHeight * 0.76} />
+      <Landscape
+        style={styles.picture}
+        onLayout={({ nativeEvent }) => setPictureHeight(nativeEvent.layout.height)}
+      >
+        <View style={styles.mascot}>
+          <Magpie pose={pose} size={pictureHeight * 0.76} />
+        </View>
       </Landscape>
       <View style={styles.text}>
         <Text role="heading" variant="title" align="center">
@@ -54,6 +55,13 @@ export function RetryButton(props: Omit<ButtonProps, 'label' | 'icon'>): ReactNo
 
 const styles = StyleSheet.create({
   body: { justifyContent: 'center' },
-  picture: { alignItems: 'center', justifyContent: 'flex-end', paddingBottom: spacing.sm },
+  // The picture takes the height that the text and the buttons leave.
+  picture: {
+    flexGrow: 1,
+    alignItems: 'center',
+    minHeight: MIN_PICTURE_HEIGHT,
+    maxHeight: MAX_PICTURE_HEIGHT,
+  },
+  mascot: { position: 'absolute', bottom: spacing.sm },
   text: { gap: spacing.sm, paddingVertical: spacing.xs },
 });

@@ -9,7 +9,7 @@ export const about = {
   data: {
     title: 'What our server keeps',
     guest:
-      'As a guest, your records stay on this phone. The server keeps only the reports that you send.',
+      'As a guest, your records stay on this phone and in its backup. The server keeps only the reports that you send.',
     account:
       'When you sign in, it also keeps your Google or Apple account ID, your sign-in sessions, nickname, favorites, notes, Wrong-Answer Book and daily counts. It never stores your name or email. Deleting your account removes them all.',
   },

@@ -12,7 +12,7 @@ export const speech = {
   faster: 'Faster',
   voice: 'Voice',
   numberedVoice: 'Voice %{number}',
-  missingVoice: 'No voice',
+  missingVoice: 'None',
   taiwanMandarin: 'Taiwan Mandarin',
   otherMandarin: 'Other Mandarin: some readings differ',
   enhanced: 'High quality',
