@@ -18,12 +18,12 @@ async function openFavorites(page: Page, settings = {}) {
 
 defineScene('favorites-swiped', async ({ page }) => {
   await openFavorites(page);
-  await swipeLeft(page.getByRole('button', { name: /^別出心裁/ }));
+  await swipeLeft(page.getByRole('button', { name: /^別出心裁,/ }));
 });
 
 defineScene('favorites-student-undo', async ({ page, translate }) => {
   await openFavorites(page, { studentMode: true });
-  await swipeLeft(page.getByRole('button', { name: /^未雨綢繆/ }));
+  await swipeLeft(page.getByRole('button', { name: /^未雨綢繆,/ }));
   await clickButton(page, translate('favorites.remove'));
 });
 

@@ -47,7 +47,7 @@ defineScene('daily-goal-reached', async ({ page, translate }) => {
 
 defineScene('settings', async ({ page, translate }) => {
   await openApp(page, '/settings', { reminderTime });
-  await page.getByText(translate('settings.reminder.time')).waitFor();
+  await page.getByLabel(translate('settings.reminder.time')).waitFor();
 });
 
 defineScene('settings-reminder-denied', async ({ page, translate }) => {

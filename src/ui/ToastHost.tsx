@@ -1,8 +1,10 @@
+import { usePathname } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './Icon';
 import { layout } from './layout';
@@ -20,13 +22,16 @@ const LONG_DURATION_MS = 8000;
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const toasts = useToasts((state) => state.toasts);
+  const isSheetOpen = usePathname().startsWith('/sheets/');
+  const top = useSafeAreaInsets().top + spacing.sm;
   // Clears the tab bar and a screen's bottom button.
   const bottom = useBottomPadding() + BUTTON_HEIGHT + spacing.sm;
+  const toastViews = toasts.map((toast) => <ToastView key={toast.message} toast={toast} />);
+  // A sheet's buttons and fields are at the bottom.
+  if (isSheetOpen) return <View style={[styles.host, { top }]}>{toastViews}</View>;
   return (
     <KeyboardStickyView offset={{ opened: bottom - spacing.sm }} style={[styles.host, { bottom }]}>
-      {toasts.map((toast) => (
-        <ToastView key={toast.message} toast={toast} />
-      ))}
+      {toastViews}
     </KeyboardStickyView>
   );
 }

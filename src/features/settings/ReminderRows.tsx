@@ -16,7 +16,6 @@ export function ReminderRows(): ReactNode {
   const { notificationPermission, TimePicker } = useServices();
   const { activeTime, isDenied, enableReminder } = useReminder();
   const title = translate('settings.reminder.title');
-  const timeLabel = translate('settings.reminder.time');
 
   if (isDenied) {
     return (
@@ -39,9 +38,9 @@ export function ReminderRows(): ReactNode {
         />
       </ListRow>
       {activeTime && (
-        <ListRow icon={Clock} title={timeLabel}>
+        <ListRow icon={Clock} title={translate('settings.reminder.shortTime')}>
           <TimePicker
-            label={timeLabel}
+            label={translate('settings.reminder.time')}
             value={activeTime}
             onChange={(reminderTime) => updateSettings({ reminderTime })}
           />

@@ -27,7 +27,13 @@ const SHEET_OPTIONS = {
 export function RootLayout(): ReactNode {
   const { status, retryStartup } = useStartup();
   if (status === 'loading') return null;
-  if (status === 'failed') return <CrashScreen onRetry={retryStartup} />;
+  if (status === 'failed') {
+    return (
+      <ThemeProvider>
+        <CrashScreen onRetry={retryStartup} />
+      </ThemeProvider>
+    );
+  }
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>

@@ -22,6 +22,7 @@ export const settings = {
   reminder: {
     title: 'Daily reminder',
     time: 'Reminder time',
+    shortTime: 'Time',
     denied: 'Off – enable in system settings',
     failed: 'The reminder couldn’t be set.',
     notificationTitle: 'The magpie has news',

@@ -25,6 +25,7 @@ export const settings: Translation<typeof source> = {
   reminder: {
     title: '毎日のリマインダー',
     time: '通知する時刻',
+    shortTime: '時刻',
     denied: 'オフ – システム設定で許可してください',
     failed: 'リマインダーを設定できませんでした。',
     notificationTitle: 'カササギがニュースを届けに来ました',

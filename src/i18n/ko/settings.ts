@@ -25,6 +25,7 @@ export const settings: Translation<typeof source> = {
   reminder: {
     title: '매일 알림',
     time: '알림 시간',
+    shortTime: '시간',
     denied: '꺼짐 – 시스템 설정에서 허용해 주세요',
     failed: '알림을 설정하지 못했어요.',
     notificationTitle: '까치가 소식을 물어 왔어요',

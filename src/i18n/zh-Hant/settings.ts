@@ -25,6 +25,7 @@ export const settings: Translation<typeof source> = {
   reminder: {
     title: '每日提醒',
     time: '提醒時間',
+    shortTime: '時間',
     denied: '已關閉，請到系統設定開啟',
     failed: '無法設定提醒。',
     notificationTitle: '藍鵲來報信了',

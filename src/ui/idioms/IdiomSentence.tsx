@@ -6,9 +6,9 @@ import { Text, type TextProps } from '../Text';
 
 const WORD_JOINER = '\u2060';
 
-/** Keeps `text` on one line: Chinese otherwise breaks between any two characters. */
+/** Keeps each clause of `text` on one line: Chinese otherwise breaks between any two characters. */
 export function preventLineBreaks(text: string): string {
-  return Array.from(text).join(WORD_JOINER);
+  return Array.from(text).join(WORD_JOINER).replaceAll(`，${WORD_JOINER}`, '，');
 }
 
 interface IdiomSentenceProps extends Pick<TextProps, 'color' | 'style'> {

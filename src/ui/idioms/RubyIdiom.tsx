@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   alignReading,
@@ -11,7 +11,8 @@ import { useLanguage } from '@/i18n/translate';
 
 import type { ColorName } from '../palettes';
 import { Text } from '../Text';
-import { spacing } from '../tokens';
+import { useTheme } from '../theme';
+import { MAX_CHROME_FONT_SCALE, spacing } from '../tokens';
 import { RUBY_WIDTH_SCALE, RubyCharacter } from './RubyCharacter';
 
 const MAX_PINYIN_SIZE = 15;
@@ -40,8 +41,12 @@ export function RubyIdiom({
   readingColor = 'textMuted',
 }: RubyIdiomProps): ReactNode {
   const hasPinyin = useLanguage() !== 'zh-Hant';
+  const { fontScale } = useWindowDimensions();
+  const scale = useTheme().allowFontScaling ? Math.min(fontScale, MAX_CHROME_FONT_SCALE) : 1;
   const lines = breakIntoLines(alignReading(idiom));
-  const fittedSize = Math.min(size, Math.floor(maxWidth / Math.max(...lines.map(measureLine))));
+  const fittedSize = Math.floor(
+    Math.min(size * scale, maxWidth / Math.max(...lines.map(measureLine))),
+  );
   const pinyinSize = Math.min(MAX_PINYIN_SIZE, fittedSize * PINYIN_SCALE);
   return (
     <View
