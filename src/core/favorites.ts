@@ -30,3 +30,14 @@ export function applyFavoriteEdit(
     seenNoteStamps: seenNoteStamps.slice(-MAX_SEEN_STAMP_COUNT),
   };
 }
+
+export function getVisibleNote(favorite: Favorite | undefined): string {
+  return favorite && !favorite.deleted ? favorite.note : '';
+}
+
+/** Leaves out tombstones, and puts the most recently starred first. */
+export function listActiveFavorites(favorites: Iterable<Favorite>): Favorite[] {
+  return [...favorites]
+    .filter((favorite) => !favorite.deleted)
+    .sort((first, second) => second.createdAt - first.createdAt);
+}

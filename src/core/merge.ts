@@ -1,5 +1,5 @@
 // The server repeats `mergeFavorite` and `mergeWrongItem`; test/fixtures/mergeCases.json checks both.
-import type { Favorite } from './favorites';
+import { type Favorite, getVisibleNote } from './favorites';
 import type { WrongItem } from './wrongItems';
 
 type SortKey = readonly (number | string | boolean)[];
@@ -35,10 +35,6 @@ export const mergeWrongItem = createMergeRule<WrongItem>((item) => [
   item.streak,
   item.lastSeen,
 ]);
-
-function getVisibleNote(favorite: Favorite): string {
-  return favorite.deleted ? '' : favorite.note;
-}
 
 /** The rule at sign-in, under which a guest's version without a note erases no note. */
 export function mergeGuestFavorite(account: Favorite | undefined, guest: Favorite): Favorite {

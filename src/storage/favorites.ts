@@ -19,8 +19,12 @@ export const favorites = createCollection<Favorite>({
   getKey: (favorite) => favorite.idiomId,
 });
 
+export function isFavorite(idiomId: string): boolean {
+  return favorites.getRecord(idiomId)?.deleted === false;
+}
+
 export function useIsFavorite(idiomId: string): boolean {
-  return favorites.useRecords((records) => records.get(idiomId)?.deleted === false);
+  return favorites.useRecords(() => isFavorite(idiomId));
 }
 
 export function editFavorite(edit: FavoriteEdit): Promise<boolean> {

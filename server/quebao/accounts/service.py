@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import NAMESPACE_URL, uuid5
 
 from sqlalchemy.dialects.mysql import insert
 from sqlmodel import Session, select
@@ -14,7 +14,8 @@ from quebao.leaderboard.versions import increment_version
 def get_or_create_account(session: Session, *, provider: Provider, subject: str) -> Account:
     name = generate_display_name()
     account = Account(
-        id=uuid4().hex,
+        # After a deletion, another phone can still hold unsent notes under this id.
+        id=uuid5(NAMESPACE_URL, f"quebao:{provider}:{subject}").hex,
         provider=provider,
         subject=subject,
         display_name=name,

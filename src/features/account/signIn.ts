@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { logIn } from '@/api/generated/sdk.gen';
 import type { LoginRequest, LoginResult } from '@/api/generated/types.gen';
 import { useSession } from '@/api/session';
-import { storeChangePage } from '@/features/sync/mergedRecords';
+import { enqueueRecordsMissingFrom, storeChangePage } from '@/features/sync/mergedRecords';
 import { fetchAllPages } from '@/features/sync/pull';
 import { captureOwnerRecords } from '@/features/sync/rekeying';
 import type { TokenStore } from '@/services/tokenStore';
@@ -45,6 +45,7 @@ async function startSession(
   const saving = commitSwitch?.({ deletesPreviousOwner: isGuest });
   void syncStates.putRecords([{ provider, displayName, tokenId, cursor: 0 }]);
   pages.forEach(storeChangePage);
+  enqueueRecordsMissingFrom(pages);
   mergeGuestRecords?.();
   useSession.setState({ session: { userId, displayName, sessionToken } });
   await saving;

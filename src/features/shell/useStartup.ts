@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { configureApi } from '@/api/client';
 import { watchConnectivity } from '@/api/connectivity';
 import { restoreSession } from '@/features/account/restoreSession';
+import { commitAllNoteDrafts } from '@/features/idiom/note/noteActions';
 import { restoreStories } from '@/features/news/storiesQuery';
 import { type Services, useServices } from '@/services/Services';
 import { loadOwner } from '@/storage/ownerSwitch';
@@ -15,6 +16,7 @@ async function loadStoredState(services: Services): Promise<void> {
   configureApi(services.apiUrl);
   await Promise.all([loadFonts(), loadSettings(), loadOwner(), restoreStories()]);
   await restoreSession(services);
+  commitAllNoteDrafts();
 }
 
 interface Startup {

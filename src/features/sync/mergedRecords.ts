@@ -7,6 +7,7 @@ import { translateMessage } from '@/i18n/translate';
 import { type DiscardedNote, discardedNotes, getDiscardedNoteKey } from '@/storage/discardedNotes';
 import { favorites } from '@/storage/favorites';
 import { updateSyncState } from '@/storage/syncStates';
+import { enqueueWrites } from '@/storage/writeQueue';
 import { wrongItems } from '@/storage/wrongItems';
 import { showToast } from '@/ui/toast';
 
@@ -50,4 +51,16 @@ export function storeChangePage(page: ChangePage): void {
   storeFavorites(page.favorites, mergeFavorite);
   storeWrongItems(page.wrongItems, mergeWrongItem);
   updateSyncState({ cursor: page.cursor });
+}
+
+/** Queues what the whole account in `pages` lacks, as after its deletion on another phone. */
+export function enqueueRecordsMissingFrom(pages: readonly ChangePage[]): void {
+  const favoriteKeys = new Set(favorites.useRecords.getState().keys());
+  const wrongItemKeys = new Set(wrongItems.useRecords.getState().keys());
+  for (const page of pages) {
+    page.favorites.forEach((favorite) => favoriteKeys.delete(favorite.idiomId));
+    page.wrongItems.forEach((item) => wrongItemKeys.delete(getWrongItemKey(item)));
+  }
+  enqueueWrites('favorite', [...favoriteKeys]);
+  enqueueWrites('wrongItem', [...wrongItemKeys]);
 }

@@ -1,16 +1,15 @@
 // These functions read the current owner's records when called, so a commit that runs after the
 // owner has changed cannot carry one owner's text to the next.
-import { MAX_NOTE_LENGTH } from '@/core/favorites';
+import { getVisibleNote, MAX_NOTE_LENGTH } from '@/core/favorites';
 import { countCodePoints } from '@/core/text';
 import { translateMessage } from '@/i18n/translate';
 import { type DiscardedNote, discardedNotes, getDiscardedNoteKey } from '@/storage/discardedNotes';
-import { editFavorite, favorites } from '@/storage/favorites';
+import { editFavorite, favorites, isFavorite } from '@/storage/favorites';
 import { noteDrafts } from '@/storage/noteDrafts';
 import { showToast } from '@/ui/toast';
 
 function getSavedNote(idiomId: string): string {
-  const favorite = favorites.getRecord(idiomId);
-  return favorite && !favorite.deleted ? favorite.note : '';
+  return getVisibleNote(favorites.getRecord(idiomId));
 }
 
 export function getNoteText(idiomId: string): string {
@@ -34,8 +33,7 @@ export function isNoteTooLong(text: string): boolean {
 export function writeNoteDraft(idiomId: string, text: string): void {
   const draft = noteDrafts.getRecord(idiomId) ?? { idiomId, baseNote: getSavedNote(idiomId) };
   void noteDrafts.putRecords([{ ...draft, text }]);
-  const isStarred = favorites.getRecord(idiomId)?.deleted === false;
-  if (!isStarred && text.trim()) void editFavorite({ idiomId, note: '', deleted: false });
+  if (!isFavorite(idiomId) && text.trim()) void editFavorite({ idiomId, note: '', deleted: false });
 }
 
 /** Moves the draft into the favorite, unless it is over the length limit. */
@@ -54,6 +52,11 @@ export function commitNoteDraft(idiomId: string): void {
     void editFavorite({ idiomId, note, deleted: false });
   }
   void noteDrafts.deleteRecords([idiomId]);
+}
+
+/** Saves the drafts that a killed app left behind. */
+export function commitAllNoteDrafts(): void {
+  noteDrafts.listRecords().forEach((draft) => commitNoteDraft(draft.idiomId));
 }
 
 /** Appends `discarded` to the current note, so that neither is lost. */
