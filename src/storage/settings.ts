@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { LANGUAGES, matchLanguage } from '@/core/languages';
 import { MAX_SPEECH_RATE, MIN_SPEECH_RATE } from '@/core/voices';
 
-import { readRows, writeRows } from './rows';
+import { listKeys, readRows, writeRows } from './rows';
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 export const THEME_COLORS = ['blue', 'green', 'purple', 'brown'] as const;
@@ -47,8 +47,13 @@ export const useSettings = create<Settings>(buildDefaultSettings);
 
 export async function loadSettings(): Promise<void> {
   const keys = Object.keys(settingsSchema.shape).map(getSettingKey);
+  const hasStudentModeRow = (await listKeys(getSettingKey('studentMode'))).length > 0;
   const storedSettings = await readRows(keys, settingsSchema.partial());
   useSettings.setState(Object.assign(buildDefaultSettings(), ...storedSettings));
+  // A row that cannot be read may have held `true`, and a student must not see more by accident.
+  if (hasStudentModeRow && !storedSettings.some((row) => 'studentMode' in row)) {
+    await updateSettings({ studentMode: true });
+  }
 }
 
 export function updateSettings(changes: Partial<Settings>): Promise<boolean> {

@@ -98,3 +98,16 @@ it('skips an idiom in student mode when the server does not label it positive', 
 
   expect(screen.getByRole('img', { name: '不恥下問' })).toBeOnTheScreen();
 });
+
+it('greets a student with an idiom that the server has not labelled yet', async () => {
+  server.content.idioms = listCharacterIdioms('confucius').map((idiom) => ({
+    ...idiom,
+    polarity: null,
+  }));
+  await renderApp('/park', { settings: { studentMode: true } });
+  await waitFor(() => expect(queryClient.getQueryData(catalogQuery.queryKey)).toBeDefined());
+
+  await pressButton('Confucius');
+
+  expect(screen.getByRole('img', { name: '溫故知新' })).toBeOnTheScreen();
+});

@@ -71,6 +71,14 @@ it('keeps student mode on when another setting is corrupt', async () => {
   expect(useSettings.getState()).toMatchObject({ studentMode: true, rate: 1 });
 });
 
+it('turns student mode on when its own row is corrupt', async () => {
+  fakeAsyncStorage.rows.set('settings/studentMode', '???');
+
+  await reloadStorage();
+
+  expect(useSettings.getState().studentMode).toBe(true);
+});
+
 it('never writes over a key that failed to read', async () => {
   fakeAsyncStorage.unreadableKeys.add(getFavoriteKey('未雨綢繆'));
   await reloadStorage();

@@ -7,6 +7,7 @@ import { storiesQuery } from '@/features/news/storiesQuery';
 import { BUNDLED_IDIOMS } from '@/features/park/bundledIdioms';
 import { useSettings } from '@/storage/settings';
 
+import { applyBundledPolarity } from './bundledPolarity';
 import { catalogQuery } from './catalogQuery';
 
 /**
@@ -19,7 +20,7 @@ export function useKnownIdioms(): ReadonlyMap<string, IdiomSummary> {
   return useMemo(() => {
     const idiomsById = new Map<string, IdiomSummary>(BUNDLED_IDIOMS);
     for (const idioms of [catalogIdioms, storyIdioms]) {
-      idioms?.forEach((idiom) => idiomsById.set(idiom.id, idiom));
+      idioms?.forEach((idiom) => idiomsById.set(idiom.id, applyBundledPolarity(idiom)));
     }
     return idiomsById;
   }, [catalogIdioms, storyIdioms]);

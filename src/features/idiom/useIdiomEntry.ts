@@ -5,6 +5,7 @@ import type { IdiomDetail, IdiomSummary } from '@/api/generated/types.gen';
 import { queryClient } from '@/api/queryClient';
 import { applySummary, type IdiomEntry } from '@/core/idiomEntries';
 import { isIdiomVisible } from '@/core/studentFilter';
+import { applyBundledPolarity } from '@/features/catalog/bundledPolarity';
 import { catalogQuery } from '@/features/catalog/catalogQuery';
 import { useKnownIdioms } from '@/features/catalog/useCatalog';
 import { BUNDLED_IDIOMS } from '@/features/park/bundledIdioms';
@@ -43,7 +44,7 @@ async function restoreDetail(id: string, queryKey: QueryKey): Promise<void> {
 async function loadDetail(id: string, queryKey: QueryKey): Promise<DetailResult> {
   if (!queryClient.getQueryData(queryKey)) await restoreDetail(id, queryKey);
   try {
-    return { detail: await downloadDetail(id), isFromServer: true };
+    return { detail: applyBundledPolarity(await downloadDetail(id)), isFromServer: true };
   } catch (error) {
     if (getErrorCode(error) !== 'not_found') throw error;
     await deleteDetails([id]);
