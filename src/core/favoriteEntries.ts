@@ -1,6 +1,6 @@
 import type { IdiomSummary } from '@/api/generated/types.gen';
 
-import type { Favorite } from './favorites';
+import { type Favorite, listActiveFavorites } from './favorites';
 
 export interface FavoriteEntry {
   idiomId: string;
@@ -14,8 +14,9 @@ export function listFavoriteEntries(
   favorites: Iterable<Favorite>,
   idiomsById: ReadonlyMap<string, IdiomSummary>,
 ): FavoriteEntry[] {
-  return [...favorites]
-    .filter((favorite) => !favorite.deleted)
-    .sort((first, second) => second.createdAt - first.createdAt)
-    .map(({ idiomId, note }) => ({ idiomId, note, idiom: idiomsById.get(idiomId) }));
+  return listActiveFavorites(favorites).map(({ idiomId, note }) => ({
+    idiomId,
+    note,
+    idiom: idiomsById.get(idiomId),
+  }));
 }

@@ -66,6 +66,10 @@ export function listSides({ positive, negative }: Story): StorySide[] {
   return negative ? [positive, negative] : [positive];
 }
 
+export function findSide(story: Story, idiomId: string): StorySide | undefined {
+  return listSides(story).find(({ idiom }) => idiom.id === idiomId);
+}
+
 /** Returns the stories of the newest date. `stories` is in the feed's order, newest first. */
 export function listTodayStories(stories: readonly Story[]): Story[] {
   return stories.filter((story) => story.date === stories[0]?.date);

@@ -22,8 +22,8 @@ export interface WriteSender {
 
 export interface WriteQueueRunner {
   /** Sends everything now, whatever its backoff. */
-  retryNow: () => void;
-  stop: () => void;
+  retryWrites: () => void;
+  stopQueue: () => void;
 }
 
 /** Writes that share a request and a backoff. */
@@ -37,8 +37,8 @@ type Timer = ReturnType<typeof setTimeout>;
 export function startWriteQueue(senders: readonly WriteSender[]): WriteQueueRunner {
   const runners = senders.map(startSender);
   return {
-    retryNow: () => runners.forEach((runner) => runner.retryNow()),
-    stop: () => runners.forEach((runner) => runner.stop()),
+    retryWrites: () => runners.forEach((runner) => runner.retryWrites()),
+    stopQueue: () => runners.forEach((runner) => runner.stopQueue()),
   };
 }
 
@@ -142,11 +142,11 @@ function startSender(sender: WriteSender): WriteQueueRunner {
   const unsubscribe = queuedWrites.useRecords.subscribe(scheduleSend);
   scheduleSend();
   return {
-    retryNow() {
+    retryWrites() {
       for (const batch of retryTimers.keys()) endBackoff(batch, 0);
       scheduleSend();
     },
-    stop() {
+    stopQueue() {
       isStopped = true;
       for (const timer of [sendTimer, ...retryTimers.values()]) clearTimeout(timer);
       unsubscribe();

@@ -37,15 +37,15 @@ describe.each(VIEWPORTS)('at $width points wide', (viewport) => {
   const createState = (speakerId = null) =>
     createParkState({ viewport, orbit: DEFAULT_ORBIT, speakerId }, createRandom(1));
 
-  it.each([MIN_ORBIT.yaw, 0, MAX_ORBIT.yaw])('shows every stroll area at yaw %d', (yaw) => {
+  it.each([MIN_ORBIT.yaw, 0, MAX_ORBIT.yaw])('shows every movement area at yaw %d', (yaw) => {
     const pose = getOverviewPose({ ...DEFAULT_ORBIT, yaw }, viewport);
 
-    for (const { origin, strollRadius } of CHARACTERS) {
+    for (const { origin, movementRadius } of CHARACTERS) {
       const { x, y, scale } = projectPoint(origin, pose, viewport);
-      expect(Math.abs(x - viewport.width / 2) + strollRadius * scale).toBeLessThan(
+      expect(Math.abs(x - viewport.width / 2) + movementRadius * scale).toBeLessThan(
         viewport.width / 2,
       );
-      expect(y + strollRadius * scale).toBeLessThan(viewport.height - viewport.bottomInset);
+      expect(y + movementRadius * scale).toBeLessThan(viewport.height - viewport.bottomInset);
     }
   });
 

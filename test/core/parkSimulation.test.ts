@@ -1,7 +1,7 @@
 import { DEFAULT_ORBIT } from '@/core/park/camera';
 import { getAngleDifference } from '@/core/park/math';
 import { advancePark, createParkState, snapPark, startGreeting } from '@/core/park/simulation';
-import { getGroundDistance } from '@/core/park/stroll';
+import { getGroundDistance } from '@/core/park/movement';
 import { createRandom } from '@/core/random';
 
 const FRAME_SECONDS = 0.1;
@@ -26,8 +26,8 @@ function getCat(state) {
   return state.actors.find(({ character }) => character.id === 'tabbyCat');
 }
 
-function getDisplacement({ character, stroll }) {
-  return getGroundDistance(character.origin, stroll.position);
+function getDisplacement({ character, movement }) {
+  return getGroundDistance(character.origin, movement.position);
 }
 
 it('moves the four animals and nobody else', () => {
@@ -40,28 +40,28 @@ it('moves the four animals and nobody else', () => {
   expect(movedIds).toEqual(['tabbyCat', 'tuxedoCat', 'brownDog', 'whiteDog']);
 });
 
-it('keeps every character inside its stroll area for ten minutes', () => {
+it('keeps every character inside its movement area for ten minutes', () => {
   const actors = simulateFrames(INITIAL_STATE, IDLE_INPUT, 600).flatMap((state) => state.actors);
 
   expect(
-    actors.filter((actor) => getDisplacement(actor) > actor.character.strollRadius + 1e-9),
+    actors.filter((actor) => getDisplacement(actor) > actor.character.movementRadius + 1e-9),
   ).toEqual([]);
 });
 
 it('stops a walking character that is selected', () => {
   const walkingState = simulateFrames(INITIAL_STATE, IDLE_INPUT, 10).find(
-    (state) => getCat(state).stroll.destination,
+    (state) => getCat(state).movement.destination,
   );
 
   const finalState = simulateFrames(walkingState, CAT_INPUT, 10).at(-1);
 
-  expect(getCat(finalState).stroll.position).toEqual(getCat(walkingState).stroll.position);
+  expect(getCat(finalState).movement.position).toEqual(getCat(walkingState).movement.position);
 });
 
 it('turns the selected character to the camera', () => {
-  const { stroll } = getCat(simulateFrames(INITIAL_STATE, CAT_INPUT, 1).at(-1));
+  const { movement } = getCat(simulateFrames(INITIAL_STATE, CAT_INPUT, 1).at(-1));
 
-  expect(getAngleDifference(stroll.heading, CAT_INPUT.orbit.yaw)).toBeCloseTo(0);
+  expect(getAngleDifference(movement.heading, CAT_INPUT.orbit.yaw)).toBeCloseTo(0);
 });
 
 it('starts the greeting of only the selected character', () => {
@@ -71,7 +71,7 @@ it('starts the greeting of only the selected character', () => {
 });
 
 it('turns the selected character at once under reduced motion', () => {
-  expect(getCat(snapPark(INITIAL_STATE, CAT_INPUT)).stroll.heading).toBe(CAT_INPUT.orbit.yaw);
+  expect(getCat(snapPark(INITIAL_STATE, CAT_INPUT)).movement.heading).toBe(CAT_INPUT.orbit.yaw);
 });
 
 it('changes nothing without input under reduced motion', () => {

@@ -8,7 +8,7 @@ import {
   projectPoint,
 } from '@/core/park/camera';
 import { CHARACTERS } from '@/core/park/characters';
-import { getGroundDistance } from '@/core/park/stroll';
+import { getGroundDistance } from '@/core/park/movement';
 import { applyCameraPose, createCamera } from '@/features/park/scene/camera';
 import { buildGardenLayout } from '@/features/park/scene/gardenLayout';
 import { getShoreline } from '@/features/park/scene/models/pond';
@@ -16,7 +16,7 @@ import { createRange, mergeParts } from '@/features/park/scene/parts';
 
 const VIEWPORT = { width: 390, height: 657, bottomInset: 72 };
 const BODY_RADIUS = 0.7;
-const ANIMALS = CHARACTERS.filter(({ strollRadius }) => strollRadius > 0);
+const ANIMALS = CHARACTERS.filter(({ movementRadius }) => movementRadius > 0);
 
 const { reflected, shadowed, unshadowed } = buildGardenLayout();
 const sceneryGeometry = mergeParts([...reflected, ...shadowed, ...unshadowed]);
@@ -28,9 +28,9 @@ function createOverviewCamera(orbit) {
   return camera;
 }
 
-describe.each(ANIMALS)('the stroll area of $id', (animal) => {
+describe.each(ANIMALS)('the movement area of $id', (animal) => {
   const isInReach = (point) =>
-    getGroundDistance(animal.origin, point) < animal.strollRadius + BODY_RADIUS;
+    getGroundDistance(animal.origin, point) < animal.movementRadius + BODY_RADIUS;
 
   it('holds no scenery', () => {
     const positions = sceneryGeometry.getAttribute('position');
@@ -45,9 +45,9 @@ describe.each(ANIMALS)('the stroll area of $id', (animal) => {
     expect(getShoreline(0).find(isInReach)).toBeUndefined();
   });
 
-  it('overlaps no other stroll area', () => {
+  it('overlaps no other movement area', () => {
     for (const other of CHARACTERS.filter((character) => character !== animal)) {
-      const minDistance = animal.strollRadius + other.strollRadius + 2 * BODY_RADIUS;
+      const minDistance = animal.movementRadius + other.movementRadius + 2 * BODY_RADIUS;
       expect(getGroundDistance(animal.origin, other.origin)).toBeGreaterThan(minDistance);
     }
   });

@@ -99,3 +99,13 @@ it('starts the reminder on return from granting permission', async () => {
 
   await waitFor(() => expect(reminderScheduler.schedule).toHaveBeenCalled());
 });
+
+it('asks for permission when the reminder was restored from a backup', async () => {
+  const { notificationPermission } = await renderApp('/settings', {
+    settings: { reminderTime: EVENING },
+  });
+
+  await pressButton(DENIED_ROW);
+
+  expect(notificationPermission.requestPermission).toHaveBeenCalled();
+});

@@ -78,7 +78,7 @@ beforeEach(async () => {
   await switchOwner('user-1');
 });
 
-afterEach(() => runner.stop());
+afterEach(() => runner.stopQueue());
 
 describe('sending', () => {
   it('saves a write before it sends it', async () => {
@@ -209,8 +209,8 @@ describe('during an outage', () => {
     expect(delays).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
   });
 
-  it('skips the delay on retryNow', async () => {
-    runner.retryNow();
+  it('skips the delay on retryWrites', async () => {
+    runner.retryWrites();
     await advanceTime();
 
     expect(attemptTimes).toHaveLength(2);
@@ -224,7 +224,7 @@ describe('during an outage', () => {
   });
 
   it('makes no attempt after stop', async () => {
-    runner.stop();
+    runner.stopQueue();
     await advanceTime(MINUTE_MS);
 
     expect(attemptTimes).toHaveLength(1);

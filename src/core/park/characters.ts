@@ -7,14 +7,14 @@ export interface Character {
   id: CharacterId;
   origin: Point3;
   /** The character stays within this distance of `origin`. That disc holds no obstacle. */
-  strollRadius: number;
+  movementRadius: number;
   height: number;
   /** Radians about y while idle; 0 faces the default camera. */
   idleHeading: number;
 }
 
-const ANIMAL = { strollRadius: 0.65, height: 1.45 };
-const SAGE = { strollRadius: 0, height: 2.25 };
+const ANIMAL = { movementRadius: 0.65, height: 1.45 };
+const SAGE = { movementRadius: 0, height: 2.25 };
 
 export const CHARACTERS: readonly Character[] = [
   { ...ANIMAL, id: 'tabbyCat', origin: { x: -1.35, y: 0, z: 8.05 }, idleHeading: 0.6 },

@@ -9,13 +9,13 @@ import {
 } from './camera';
 import { type Character, type CharacterId, CHARACTERS } from './characters';
 import { getEaseFraction, interpolateValue, type Point3 } from './math';
-import { advanceStroll, createStroll, type Stroll, turnToHeading } from './stroll';
+import { advanceMovement, createMovement, type MovementState, turnToHeading } from './movement';
 
 const EASE_RATE_PER_SECOND = 8;
 
 export interface Actor {
   character: Character;
-  stroll: Stroll;
+  movement: MovementState;
   /** Animation blend weights, from 0 to 1. */
   walkWeight: number;
   speakWeight: number;
@@ -35,8 +35,8 @@ export interface ParkInput {
   speakerId: CharacterId | null;
 }
 
-export function getActorCenter({ character, stroll }: Actor): Point3 {
-  return { ...stroll.position, y: stroll.position.y + character.height / 2 };
+export function getActorCenter({ character, movement }: Actor): Point3 {
+  return { ...movement.position, y: movement.position.y + character.height / 2 };
 }
 
 function getTargetPose(actors: Actor[], { viewport, orbit, speakerId }: ParkInput): CameraPose {
@@ -49,7 +49,7 @@ function getTargetPose(actors: Actor[], { viewport, orbit, speakerId }: ParkInpu
 export function createParkState(input: ParkInput, random: Random): ParkState {
   const actors = CHARACTERS.map((character) => ({
     character,
-    stroll: createStroll(character, random),
+    movement: createMovement(character, random),
     walkWeight: 0,
     speakWeight: 0,
     greetingSeconds: Infinity,
@@ -73,13 +73,13 @@ export function advancePark(
   const fraction = getEaseFraction(EASE_RATE_PER_SECOND, deltaSeconds);
   const actors = state.actors.map((actor) => {
     const isSpeaking = actor.character.id === input.speakerId;
-    const stroll = isSpeaking
-      ? turnToHeading(actor.stroll, input.orbit.yaw, deltaSeconds)
-      : advanceStroll(actor.stroll, actor.character, deltaSeconds, random);
-    const isWalking = !isSpeaking && stroll.destination !== null;
+    const movement = isSpeaking
+      ? turnToHeading(actor.movement, input.orbit.yaw, deltaSeconds)
+      : advanceMovement(actor.movement, actor.character, deltaSeconds, random);
+    const isWalking = !isSpeaking && movement.destination !== null;
     return {
       ...actor,
-      stroll,
+      movement,
       walkWeight: interpolateValue(actor.walkWeight, Number(isWalking), fraction),
       speakWeight: interpolateValue(actor.speakWeight, Number(isSpeaking), fraction),
       greetingSeconds: actor.greetingSeconds + deltaSeconds,
@@ -99,7 +99,7 @@ export function snapPark(state: ParkState, input: ParkInput): ParkState {
     const heading = isSpeaking ? input.orbit.yaw : actor.character.idleHeading;
     return {
       ...actor,
-      stroll: { ...actor.stroll, heading },
+      movement: { ...actor.movement, heading },
       speakWeight: Number(isSpeaking),
       greetingSeconds: Infinity,
     };

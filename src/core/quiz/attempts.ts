@@ -1,4 +1,4 @@
-import { listSides, type Story } from '../stories';
+import { findSide, type Story } from '../stories';
 import { getQuestionId, getStoryId } from './generator';
 import { indexById } from './idiomRelations';
 import { buildStoryPrompt, type Prompt } from './prompts';
@@ -23,7 +23,7 @@ export interface QuizAttempt {
   answers: number[];
 }
 
-interface AnswerSheet {
+interface AnsweredQuestions {
   questions: readonly { answerIndex: number }[];
   answers: readonly number[];
 }
@@ -53,17 +53,17 @@ export function resolveQuestions(attempt: QuizAttempt, content: VisibleContent):
 
 /** Asks for the meaning when the story is hidden, has expired, or now has another idiom. */
 function resolvePrompt(story: Story | undefined, idiomId: string): Prompt {
-  const side = story && listSides(story).find(({ idiom }) => idiom.id === idiomId);
+  const side = story && findSide(story, idiomId);
   return side ? buildStoryPrompt(story, side) : { kind: 'meaning' };
 }
 
 /** Returns whether each answer so far is correct. */
-export function gradeAnswers({ questions, answers }: AnswerSheet): boolean[] {
+export function gradeAnswers({ questions, answers }: AnsweredQuestions): boolean[] {
   return answers.map((answer, index) => answer === questions[index]?.answerIndex);
 }
 
-function getScore(answerSheet: AnswerSheet): number {
-  return gradeAnswers(answerSheet).filter(Boolean).length;
+function getScore(answeredQuestions: AnsweredQuestions): number {
+  return gradeAnswers(answeredQuestions).filter(Boolean).length;
 }
 
 function isFinished({ questions, answers }: QuizAttempt): boolean {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IdiomSummary } from '@/api/generated/types.gen';
+import { openIdiom } from '@/features/navigation';
 import { SpeakIdiomButton } from '@/features/speech/SpeakButton';
 import { useTranslate } from '@/i18n/translate';
 import { RubyIdiom } from '@/ui/idioms/RubyIdiom';
@@ -9,6 +10,7 @@ import { layout } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { usePalette } from '@/ui/theme';
 import { idiomSize, MIN_TOUCH_SIZE, radius, spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/Touchable';
 
 interface FinishedWordProps {
   idiom: IdiomSummary;
@@ -23,7 +25,9 @@ export function FinishedWord({ idiom, isSolved }: FinishedWordProps): ReactNode 
   return (
     <View style={[styles.panel, { backgroundColor }]}>
       <View style={[layout.row, styles.wordRow]}>
-        <RubyIdiom idiom={idiom} size={idiomSize.medium} maxWidth={maxWidth} />
+        <Touchable label={idiom.text} onPress={() => openIdiom(idiom.id)} style={styles.idiomLink}>
+          <RubyIdiom idiom={idiom} size={idiomSize.medium} maxWidth={maxWidth} />
+        </Touchable>
         <SpeakIdiomButton idiom={idiom} variant="surface" />
       </View>
       {!isSolved && (
@@ -44,4 +48,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.option,
   },
   wordRow: { justifyContent: 'space-between' },
+  idiomLink: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -1,11 +1,11 @@
 import type { Favorite } from '@/core/favorites';
 import { translateMessage } from '@/i18n/translate';
 import { discardedNotes } from '@/storage/discardedNotes';
-import { editFavorite, favorites } from '@/storage/favorites';
+import { editFavorite, favorites, isFavorite } from '@/storage/favorites';
 import { showToast } from '@/ui/toast';
 
 export function toggleFavorite(idiomId: string): void {
-  if (favorites.getRecord(idiomId)?.deleted === false) removeFavorite(idiomId);
+  if (isFavorite(idiomId)) removeFavorite(idiomId);
   else void editFavorite({ idiomId, note: '', deleted: false });
 }
 

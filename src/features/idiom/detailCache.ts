@@ -4,7 +4,7 @@ import { getIdiom } from '@/api/generated/sdk.gen';
 import type { IdiomDetail } from '@/api/generated/types.gen';
 import { zIdiomDetail } from '@/api/generated/zod.gen';
 import { deleteCache, listCacheNames, readCache, writeCache } from '@/storage/cache';
-import { favorites } from '@/storage/favorites';
+import { isFavorite } from '@/storage/favorites';
 
 /** About 5 MB of entries. Starred entries are kept in addition to these. */
 export const MAX_VIEWED_COUNT = 2000;
@@ -48,7 +48,5 @@ export async function pruneDetails(): Promise<void> {
   // Listing first keeps an entry that is opened during the pruning out of the candidates.
   const storedIds = await listStoredDetailIds();
   const viewedIds = new Set(await readViewedIds());
-  await deleteDetails(
-    storedIds.filter((id) => !viewedIds.has(id) && favorites.getRecord(id)?.deleted !== false),
-  );
+  await deleteDetails(storedIds.filter((id) => !viewedIds.has(id) && !isFavorite(id)));
 }

@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useIsForeground, useIsOnline } from '@/api/connectivity';
 import { isRefusal } from '@/api/errors';
-import type { Favorite } from '@/core/favorites';
+import { type Favorite, listActiveFavorites } from '@/core/favorites';
 import { favorites } from '@/storage/favorites';
 
 import { downloadDetail, listStoredDetailIds, pruneDetails } from './detailCache';
@@ -12,10 +12,7 @@ const REQUEST_INTERVAL_MS = 300;
 const RETRY_DELAY_MS = 60_000;
 
 function listStarredIds(records: ReadonlyMap<string, Favorite>): string[] {
-  return [...records.values()]
-    .filter((favorite) => !favorite.deleted)
-    .sort((first, second) => second.createdAt - first.createdAt)
-    .map((favorite) => favorite.idiomId);
+  return listActiveFavorites(records.values()).map((favorite) => favorite.idiomId);
 }
 
 /**

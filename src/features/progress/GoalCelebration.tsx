@@ -1,10 +1,10 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { SlideInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DAILY_GOAL } from '@/core/progress';
+import { playAnswerHaptic } from '@/features/practice/haptics';
 import { useTranslate } from '@/i18n/translate';
 import { subscribeToLearnEvents } from '@/storage/learnDays';
 import { Confetti } from '@/ui/Confetti';
@@ -30,7 +30,7 @@ export function GoalCelebration(): ReactNode {
   );
   useEffect(() => {
     if (!isVisible) return;
-    void notificationAsync(NotificationFeedbackType.Success);
+    playAnswerHaptic(true);
     const timer = setTimeout(() => setIsVisible(false), CELEBRATION_DURATION_MS);
     return () => clearTimeout(timer);
   }, [isVisible]);

@@ -20,17 +20,17 @@ export function StatsCard(): ReactNode {
   const totalCount = useMemo(() => collectLearnedIdiomIds(history).size, [history]);
   return (
     <Card>
-      <View style={styles.figures}>
-        <Figure value={dayStreak} label={translate('me.stats.streak')} />
-        <Figure value={todayCount} label={translate('me.stats.today')} />
-        <Figure value={totalCount} label={translate('me.stats.total')} />
+      <View style={styles.statistics}>
+        <Statistic value={dayStreak} label={translate('me.stats.streak')} />
+        <Statistic value={todayCount} label={translate('me.stats.today')} />
+        <Statistic value={totalCount} label={translate('me.stats.total')} />
       </View>
       <WeekChart history={history} />
     </Card>
   );
 }
 
-function Figure({ value, label }: { value: number; label: string }): ReactNode {
+function Statistic({ value, label }: { value: number; label: string }): ReactNode {
   return (
     <View accessible role="img" aria-label={`${label}: ${value}`} style={layout.fill}>
       <Text
@@ -49,5 +49,5 @@ function Figure({ value, label }: { value: number; label: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', gap: spacing.sm },
+  statistics: { flexDirection: 'row', gap: spacing.sm },
 });

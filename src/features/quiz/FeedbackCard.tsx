@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IdiomSummary } from '@/api/generated/types.gen';
 import { localizeMeaning } from '@/core/languages';
+import { openIdiom } from '@/features/navigation';
 import { SpeakIdiomButton } from '@/features/speech/SpeakButton';
 import { useLanguage, useTranslate } from '@/i18n/translate';
 import { TINTS } from '@/ui/Badge';
@@ -14,6 +15,7 @@ import { MagpieAvatar } from '@/ui/mascots/MagpieAvatar';
 import { Text } from '@/ui/Text';
 import { usePalette } from '@/ui/theme';
 import { idiomSize, MAX_CHROME_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/Touchable';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
 const MASCOT_WIDTH_SHARE = 0.17;
@@ -45,11 +47,17 @@ export function FeedbackCard({ idiom, isCorrect, note }: FeedbackCardProps): Rea
           <Text variant="heading" color={foreground} maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
             {title}
           </Text>
-          <RubyIdiom
-            idiom={idiom}
-            size={idiomSize.medium}
-            maxWidth={width - mascotSize - RESERVED_WIDTH}
-          />
+          <Touchable
+            label={idiom.text}
+            onPress={() => openIdiom(idiom.id)}
+            style={styles.idiomLink}
+          >
+            <RubyIdiom
+              idiom={idiom}
+              size={idiomSize.medium}
+              maxWidth={width - mascotSize - RESERVED_WIDTH}
+            />
+          </Touchable>
         </View>
         <SpeakIdiomButton idiom={idiom} variant="surface" />
       </View>
@@ -68,4 +76,5 @@ export function FeedbackCard({ idiom, isCorrect, note }: FeedbackCardProps): Rea
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, padding: spacing.md },
   text: { gap: 2, paddingHorizontal: spacing.xs },
+  idiomLink: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -18,12 +18,12 @@ export function QuizResults({ questions, answers, onRestart }: QuizResultsProps)
   const missed = questions.filter((_, index) => !grades[index]);
   const score = questions.length - missed.length;
   const isMostlyCorrect = score > missed.length;
-  const praiseKey = missed.length === 0 ? 'quiz.results.perfect' : 'quiz.results.good';
+  const resultMessageKey = missed.length === 0 ? 'quiz.results.perfect' : 'quiz.results.good';
   return (
     <ResultsScreen
       exerciseName={translate('quiz.title')}
       title={translate('quiz.results.score', { count: score, total: questions.length })}
-      message={translate(isMostlyCorrect ? praiseKey : 'quiz.results.keepGoing')}
+      message={translate(isMostlyCorrect ? resultMessageKey : 'quiz.results.keepGoing')}
       isCelebration={isMostlyCorrect}
       missedIdiomIds={missed.map(({ idiom }) => idiom.id)}
       action={{ label: translate('quiz.results.again'), onPress: onRestart }}

@@ -10,7 +10,7 @@ import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { IdiomMeaning } from '@/ui/idioms/IdiomMeaning';
 import { RubyIdiom } from '@/ui/idioms/RubyIdiom';
-import { Seal } from '@/ui/idioms/Seal';
+import { LabelledSeal } from '@/ui/idioms/Seal';
 import { layout } from '@/ui/layout';
 import { useBottomPadding } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -18,7 +18,7 @@ import { idiomSize, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
 // The gutter and the card's padding on both sides, the seal and the chevron.
-const HORIZONTAL_INSET = 4 * spacing.lg + 2 * spacing.xxl;
+const HORIZONTAL_INSET = 4 * spacing.lg + spacing.xxxl + spacing.xxl;
 
 interface IdiomResultListProps {
   idioms: IdiomSummary[];
@@ -67,7 +67,7 @@ const IdiomResult = memo(function IdiomResult({ idiom }: { idiom: IdiomSummary }
           <View style={layout.fill}>
             <RubyIdiom idiom={idiom} size={idiomSize.medium} maxWidth={width - HORIZONTAL_INSET} />
           </View>
-          {idiom.polarity && <Seal polarity={idiom.polarity} />}
+          {idiom.polarity && <LabelledSeal polarity={idiom.polarity} color="textMuted" />}
           <Icon icon={ChevronRight} color="textMuted" size={20} />
         </View>
         <IdiomMeaning idiom={idiom} color="textMuted" numberOfLines={2} />

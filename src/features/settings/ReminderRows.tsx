@@ -13,8 +13,8 @@ import { useReminder } from './useReminder';
 
 export function ReminderRows(): ReactNode {
   const translate = useTranslate();
-  const { notificationPermission, TimePicker } = useServices();
-  const { activeTime, isDenied, enableReminder } = useReminder();
+  const { TimePicker } = useServices();
+  const { activeTime, isDenied, enableReminder, resolveDenial } = useReminder();
   const title = translate('settings.reminder.title');
 
   if (isDenied) {
@@ -24,7 +24,7 @@ export function ReminderRows(): ReactNode {
         tint="incorrect"
         title={title}
         description={translate('settings.reminder.denied')}
-        onPress={notificationPermission.openSystemSettings}
+        onPress={resolveDenial}
       />
     );
   }

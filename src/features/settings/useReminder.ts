@@ -15,6 +15,8 @@ interface Reminder {
   activeTime: TimeOfDay | null | undefined;
   isDenied: boolean;
   enableReminder: () => Promise<void>;
+  /** Asks again while the system allows that, and otherwise opens its settings. */
+  resolveDenial: () => Promise<void>;
 }
 
 export function useReminder(): Reminder {
@@ -46,5 +48,6 @@ export function useReminder(): Reminder {
     // After one denial Android allows another request, and so reports `undetermined`.
     isDenied: status === 'denied' || (status === 'undetermined' && reminderTime !== null),
     enableReminder,
+    resolveDenial: status === 'denied' ? notificationPermission.openSystemSettings : enableReminder,
   };
 }

@@ -35,8 +35,8 @@ export function BackgroundTasks(): null {
 }
 
 function runWriteQueue(): () => void {
-  const { retryNow, stop } = startWriteQueue([reportSender, ...accountSenders]);
-  const cleanups = [subscribeToResume(retryNow), useSession.subscribe(retryNow), stop];
+  const { retryWrites, stopQueue } = startWriteQueue([reportSender, ...accountSenders]);
+  const cleanups = [subscribeToResume(retryWrites), useSession.subscribe(retryWrites), stopQueue];
   return () => cleanups.forEach((cleanUp) => cleanUp());
 }
 

@@ -2,11 +2,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Polarity } from '@/api/generated/types.gen';
+import { useLanguage, useTranslate } from '@/i18n/translate';
 
 import { layout } from '../layout';
+import type { ColorName } from '../palettes';
 import { Text } from '../Text';
 import { usePalette } from '../theme';
 
+const DEFAULT_SIZE = 24;
+const LABEL_SCALE = 0.4;
+const MAX_LABEL_SIZE = 13;
 const SEALS = {
   positive: { character: '褒', background: 'accent', foreground: 'onAccent' },
   negative: { character: '貶', background: 'negativeSeal', foreground: 'negativeText' },
@@ -18,7 +23,7 @@ interface SealProps {
   size?: number;
 }
 
-export function Seal({ polarity, size = 24 }: SealProps): ReactNode {
+export function Seal({ polarity, size = DEFAULT_SIZE }: SealProps): ReactNode {
   const { character, background, foreground } = SEALS[polarity];
   const backgroundColor = usePalette()[background];
   return (
@@ -37,6 +42,27 @@ export function Seal({ polarity, size = 24 }: SealProps): ReactNode {
       >
         {character}
       </Text>
+    </View>
+  );
+}
+
+/** The seal, with its meaning in a word under it where the interface is not Chinese. */
+export function LabelledSeal({
+  polarity,
+  size = DEFAULT_SIZE,
+  color,
+}: SealProps & { color: ColorName }): ReactNode {
+  const translate = useTranslate();
+  const hasLabel = useLanguage() !== 'zh-Hant';
+  const fontSize = Math.min(size * LABEL_SCALE, MAX_LABEL_SIZE);
+  return (
+    <View style={layout.center}>
+      <Seal polarity={polarity} size={size} />
+      {hasLabel && (
+        <Text variant="label" color={color} allowFontScaling={false} style={{ fontSize }}>
+          {translate(`common.polarity.${polarity}`)}
+        </Text>
+      )}
     </View>
   );
 }

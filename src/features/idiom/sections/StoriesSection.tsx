@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatSource, listSides } from '@/core/stories';
+import { formatSource, findSide } from '@/core/stories';
 import { openStory } from '@/features/navigation';
 import { useStories } from '@/features/news/storiesQuery';
 import { formatDay } from '@/i18n/dates';
@@ -23,7 +23,7 @@ export function StoriesSection({ idiomId }: { idiomId: string }): ReactNode {
   const translate = useTranslate();
   const language = useLanguage();
   const usages = (useStories() ?? []).flatMap((story) => {
-    const side = listSides(story).find(({ idiom }) => idiom.id === idiomId);
+    const side = findSide(story, idiomId);
     return side ? { story, side } : [];
   });
   if (usages.length === 0) return null;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { StorySide, Tone } from '@/core/stories';
 import { useLanguage } from '@/i18n/translate';
-import { Seal } from '@/ui/idioms/Seal';
+import { LabelledSeal } from '@/ui/idioms/Seal';
 import { layout } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { usePalette } from '@/ui/theme';
@@ -25,7 +25,7 @@ export function IdiomChip({ side, faceTone, storyId }: IdiomChipProps): ReactNod
   const backgroundColor = usePalette()[side.tone === faceTone ? colors.panel : colors.inset];
   return (
     <IdiomLink side={side} storyId={storyId} style={[layout.row, styles.chip, { backgroundColor }]}>
-      <Seal polarity={side.tone} />
+      <LabelledSeal polarity={side.tone} color={colors.textMuted} />
       <View style={layout.shrink}>
         <Text variant="idiom" color={colors.text} maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {side.idiom.text}
@@ -49,7 +49,8 @@ const styles = StyleSheet.create({
   chip: {
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 10,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radius.chip,
   },

@@ -3,13 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { StorySide } from '@/core/stories';
-import { useLanguage, useTranslate } from '@/i18n/translate';
 import { Icon } from '@/ui/Icon';
 import { IdiomMeaning } from '@/ui/idioms/IdiomMeaning';
 import { RubyIdiom } from '@/ui/idioms/RubyIdiom';
-import { Seal } from '@/ui/idioms/Seal';
+import { LabelledSeal } from '@/ui/idioms/Seal';
 import { layout } from '@/ui/layout';
-import { Text } from '@/ui/Text';
 import { usePalette } from '@/ui/theme';
 import { idiomSize, radius, spacing } from '@/ui/tokens';
 
@@ -21,8 +19,6 @@ const SEAL_COLUMN_WIDTH = 54;
 const HORIZONTAL_INSET = 2 * (spacing.lg + spacing.lg + spacing.md);
 
 export function IdiomPanel({ side, storyId }: { side: StorySide; storyId: string }): ReactNode {
-  const translate = useTranslate();
-  const language = useLanguage();
   const { width } = useWindowDimensions();
   const colors = FACE_COLORS[side.tone];
   const backgroundColor = usePalette()[colors.panel];
@@ -36,19 +32,7 @@ export function IdiomPanel({ side, storyId }: { side: StorySide; storyId: string
           color={colors.text}
           readingColor={colors.textMuted}
         />
-        <View style={styles.seal}>
-          <Seal polarity={side.tone} size={30} />
-          {language !== 'zh-Hant' && (
-            <Text
-              variant="label"
-              color={colors.emphasis}
-              allowFontScaling={false}
-              style={styles.sealLabel}
-            >
-              {translate(`common.polarity.${side.tone}`)}
-            </Text>
-          )}
-        </View>
+        <LabelledSeal polarity={side.tone} size={30} color={colors.emphasis} />
       </View>
       <View style={layout.row}>
         <IdiomMeaning idiom={side.idiom} color={colors.text} style={layout.fill} />
@@ -61,6 +45,4 @@ export function IdiomPanel({ side, storyId }: { side: StorySide; storyId: string
 const styles = StyleSheet.create({
   panel: { gap: spacing.xs, padding: spacing.md, borderRadius: radius.option },
   headwordRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  seal: { alignItems: 'center', gap: 2 },
-  sealLabel: { fontSize: 12 },
 });

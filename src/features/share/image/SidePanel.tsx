@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { StorySide } from '@/core/stories';
 import { FACE_COLORS } from '@/features/news/card/faceColors';
-import { useLanguage, useTranslate } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { IdiomMeaning } from '@/ui/idioms/IdiomMeaning';
 import { IdiomSentence } from '@/ui/idioms/IdiomSentence';
 import { RubyIdiom } from '@/ui/idioms/RubyIdiom';
-import { Seal } from '@/ui/idioms/Seal';
+import { LabelledSeal } from '@/ui/idioms/Seal';
 import { Crow } from '@/ui/mascots/Crow';
 import { Magpie } from '@/ui/mascots/Magpie';
 import { SpeechBubble } from '@/ui/SpeechBubble';
@@ -23,8 +22,6 @@ const MASCOT_SIZE = 68;
 const SEAL_COLUMN_WIDTH = 60;
 
 export function SidePanel({ side }: { side: StorySide }): ReactNode {
-  const translate = useTranslate();
-  const language = useLanguage();
   const { tone, idiom, translation } = side;
   const colors = FACE_COLORS[tone];
   const backgroundColor = usePalette()[colors.surface];
@@ -38,14 +35,7 @@ export function SidePanel({ side }: { side: StorySide }): ReactNode {
           color={colors.text}
           readingColor={colors.textMuted}
         />
-        <View style={styles.sealColumn}>
-          <Seal polarity={tone} size={46} />
-          {language !== 'zh-Hant' && (
-            <Text variant="label" color={colors.emphasis}>
-              {translate(`common.polarity.${tone}`)}
-            </Text>
-          )}
-        </View>
+        <LabelledSeal polarity={tone} size={46} color={colors.emphasis} />
       </View>
       <IdiomMeaning idiom={idiom} color={colors.text} style={styles.meaning} />
       <View style={styles.rewriteRow}>

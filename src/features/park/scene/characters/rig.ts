@@ -53,11 +53,11 @@ export function createCharacterRig(id: CharacterId, { createMesh }: MeshFactory)
   const root = new Group().add(body, createMesh(mergeParts([shadow]), 'shadow'));
 
   function applyPose(actor: Actor, timeSeconds: number): void {
-    const { stroll, walkWeight, speakWeight } = actor;
+    const { movement, walkWeight, speakWeight } = actor;
     const greetingProgress = Math.min(actor.greetingSeconds / GREETING_SECONDS, 1);
     const greetWeight = Math.sin(greetingProgress * Math.PI);
-    root.position.copy(stroll.position);
-    root.rotation.y = stroll.heading;
+    root.position.copy(movement.position);
+    root.rotation.y = movement.heading;
 
     const { hopHeight, bowAngle, bodyYaw } = model.greeting;
     const hopWeight = Math.abs(Math.sin(greetingProgress * 2 * Math.PI));
@@ -69,7 +69,7 @@ export function createCharacterRig(id: CharacterId, { createMesh }: MeshFactory)
     body.scale.y = 1 + 0.018 * Math.sin(timeSeconds * 2.2);
 
     const idleWeight = Math.max(1 - walkWeight - speakWeight, 0);
-    const glance = 0.25 * Math.sin(timeSeconds * 0.6) - 0.5 * Math.sin(stroll.heading);
+    const glance = 0.25 * Math.sin(timeSeconds * 0.6) - 0.5 * Math.sin(movement.heading);
     head.rotation.set(HEAD_PITCH, idleWeight * glance - body.rotation.y, 0.1 * speakWeight, 'YXZ');
     const isBlinking =
       timeSeconds % BLINK_INTERVAL_SECONDS > BLINK_INTERVAL_SECONDS - BLINK_SECONDS;

@@ -13,7 +13,7 @@ const TURN_RADIANS_PER_SECOND = 4;
 const MIN_PAUSE_SECONDS = 2;
 const MAX_PAUSE_SECONDS = 6;
 
-export interface Stroll {
+export interface MovementState {
   position: Point3;
   heading: number;
   /** Null during a pause. */
@@ -21,7 +21,7 @@ export interface Stroll {
   pauseSeconds: number;
 }
 
-export function createStroll(character: Character, random: Random): Stroll {
+export function createMovement(character: Character, random: Random): MovementState {
   return {
     position: character.origin,
     heading: character.idleHeading,
@@ -38,46 +38,50 @@ function getBearing(from: Point3, to: Point3): number {
   return Math.atan2(to.x - from.x, to.z - from.z);
 }
 
-export function turnToHeading(stroll: Stroll, heading: number, deltaSeconds: number): Stroll {
+export function turnToHeading(
+  movement: MovementState,
+  heading: number,
+  deltaSeconds: number,
+): MovementState {
   const maxTurn = TURN_RADIANS_PER_SECOND * deltaSeconds;
-  const turn = clampValue(getAngleDifference(stroll.heading, heading), -maxTurn, maxTurn);
-  return { ...stroll, heading: stroll.heading + turn };
+  const turn = clampValue(getAngleDifference(movement.heading, heading), -maxTurn, maxTurn);
+  return { ...movement, heading: movement.heading + turn };
 }
 
 /** A point on the far half of the disc's edge. A disc is convex, so the route stays inside it. */
 function pickDestination(character: Character, position: Point3, random: Random): Point3 {
-  const { origin, strollRadius } = character;
+  const { origin, movementRadius } = character;
   const bearing = getBearing(position, origin) + (random() - 0.5) * Math.PI;
   return {
-    x: origin.x + Math.sin(bearing) * strollRadius,
+    x: origin.x + Math.sin(bearing) * movementRadius,
     y: origin.y,
-    z: origin.z + Math.cos(bearing) * strollRadius,
+    z: origin.z + Math.cos(bearing) * movementRadius,
   };
 }
 
-export function advanceStroll(
-  stroll: Stroll,
+export function advanceMovement(
+  movement: MovementState,
   character: Character,
   deltaSeconds: number,
   random: Random,
-): Stroll {
-  const { position, destination } = stroll;
+): MovementState {
+  const { position, destination } = movement;
   if (!destination) {
-    const pauseSeconds = stroll.pauseSeconds - deltaSeconds;
-    if (pauseSeconds <= 0 && character.strollRadius > 0) {
-      return { ...stroll, destination: pickDestination(character, position, random) };
+    const pauseSeconds = movement.pauseSeconds - deltaSeconds;
+    if (pauseSeconds <= 0 && character.movementRadius > 0) {
+      return { ...movement, destination: pickDestination(character, position, random) };
     }
-    return { ...turnToHeading(stroll, character.idleHeading, deltaSeconds), pauseSeconds };
+    return { ...turnToHeading(movement, character.idleHeading, deltaSeconds), pauseSeconds };
   }
 
   const stepLength = WALK_UNITS_PER_SECOND * deltaSeconds;
   const distance = getGroundDistance(position, destination);
   if (distance <= stepLength) {
     const pauseSeconds = interpolateValue(MIN_PAUSE_SECONDS, MAX_PAUSE_SECONDS, random());
-    return { ...stroll, position: destination, destination: null, pauseSeconds };
+    return { ...movement, position: destination, destination: null, pauseSeconds };
   }
   return {
-    ...turnToHeading(stroll, getBearing(position, destination), deltaSeconds),
+    ...turnToHeading(movement, getBearing(position, destination), deltaSeconds),
     position: interpolatePoint(position, destination, stepLength / distance),
   };
 }
