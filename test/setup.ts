@@ -26,6 +26,11 @@ jest.mock('react-native-reanimated', () => ({
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+// iOS mounts a LogBox in each modal, and its timer updates it outside `act`.
+jest.mock('react-native/Libraries/LogBox/LogBoxNotificationContainer', () => ({
+  __esModule: true,
+  default: () => null,
+}));
 
 configure({ asyncUtilTimeout: 15_000 });
 notifyManager.setNotifyFunction(act);
