@@ -13,7 +13,7 @@ const syncStateSchema = z.object({
   tokenId: z.string().nullable(),
   /** The `since` of the next pull. */
   cursor: z.int(),
-  /** True while a deletion request has had no answer. A 401 then means that it succeeded. */
+  /** True while a deletion request has had no answer. A revoked session then confirms it. */
   isDeletionPending: z.boolean().optional(),
 });
 

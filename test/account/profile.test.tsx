@@ -151,6 +151,27 @@ describe('deletion', () => {
     expect(screen.queryByText('Your account has been deleted')).toBeNull();
   });
 
+  describe('that failed just before the token expired', () => {
+    beforeEach(async () => {
+      replaceHandler('DELETE /account', () => buildErrorReply(503));
+      await deleteAccount(/^Erase it too/);
+      await screen.findByText(/^The deletion couldn’t be confirmed/);
+      for (const route of ['DELETE /account', 'GET /account', 'GET /sync']) {
+        replaceHandler(route, () => buildErrorReply(401, 'session_expired'));
+      }
+    });
+
+    it.each([
+      ['its retry', () => pressButton('Try again')],
+      ['the next sync', returnToForeground],
+    ])('is not reported as done by %s', async (_name, sendRequest) => {
+      await sendRequest();
+
+      await screen.findAllByText('Your sign-in has expired');
+      expect(screen.queryByText('Your account has been deleted')).toBeNull();
+    });
+  });
+
   describe('whose answer is lost', () => {
     beforeEach(async () => {
       const handler = server.handlers['DELETE /account'];

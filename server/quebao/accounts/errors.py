@@ -10,6 +10,12 @@ class InvalidSessionError(DomainError):
     headers = MappingProxyType({"WWW-Authenticate": "Bearer"})
 
 
+class ExpiredSessionError(InvalidSessionError):
+    """Unlike a revoked session, it is no evidence that a deletion request succeeded."""
+
+    code = "session_expired"
+
+
 class RevokedSessionError(InvalidSessionError):
     def __init__(self) -> None:
         super().__init__("the session token is revoked")

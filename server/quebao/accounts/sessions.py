@@ -7,7 +7,7 @@ import jwt
 from sqlalchemy import bindparam
 from sqlmodel import Session, col, delete, select
 
-from quebao.accounts.errors import InvalidSessionError, RevokedSessionError
+from quebao.accounts.errors import ExpiredSessionError, RevokedSessionError
 from quebao.accounts.models import Account, AccountSession
 from quebao.clock import get_epoch_ms
 from quebao.settings import Settings
@@ -44,7 +44,7 @@ def decode_session_id(*, settings: Settings, session_token: str) -> str:
     try:
         claims = jwt.decode(session_token, _load_signing_key(settings), audience=AUDIENCE)
     except jwt.InvalidTokenError:
-        raise InvalidSessionError("the session token is invalid or expired") from None
+        raise ExpiredSessionError("the session token is invalid or expired") from None
     return str(claims["jti"])
 
 

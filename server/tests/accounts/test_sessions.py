@@ -63,7 +63,9 @@ def test_token_expires_after_a_year(client):
     user = SignedInUser(client)
 
     with time_machine.travel(datetime.now(UTC) + timedelta(days=366)):
-        assert user.send_request("GET", "/account").status_code == 401
+        response = user.send_request("GET", "/account")
+
+    assert (response.status_code, response.json()["code"]) == (401, "session_expired")
 
 
 def test_token_signed_with_another_secret_is_refused(client):

@@ -27,12 +27,23 @@ function assertCurrentSession(session: Session): void {
   if (!isCurrentSession(session)) throw new Error(`the session of ${session.userId} has ended`);
 }
 
+/** A proxy's or captive portal's 401 has no error code, and says nothing about the session. */
+export function isSessionError(error: unknown): boolean {
+  return isRevocationError(error) || getErrorCode(error) === 'session_expired';
+}
+
+export function isRevocationError(error: unknown): boolean {
+  return getErrorCode(error) === 'unauthorized';
+}
+
 /** Clears `session` and says so. The account stays the owner of the records on screen. */
-export function expireSession(session: Session): void {
+export function expireSession(session: Session, error?: unknown): void {
   if (!isCurrentSession(session)) return;
   useSession.setState({ session: null });
-  updateSyncState({ tokenId: null });
-  const reason = getSyncState()?.isDeletionPending ? 'deleted' : 'expired';
+  // A deletion revokes the session, so only a revocation confirms one whose answer was lost.
+  const isDeletionPending = isRevocationError(error) && getSyncState()?.isDeletionPending;
+  updateSyncState({ tokenId: null, isDeletionPending });
+  const reason = isDeletionPending ? 'deleted' : 'expired';
   showToast({
     kind: 'warning',
     message: translateMessage(`account.${reason}.title`),
@@ -51,8 +62,7 @@ export async function sendAuthorizedRequest<Response, Result>(
 ): Promise<Result> {
   assertCurrentSession(session);
   const response = await sendRequest(session.sessionToken).catch((error: unknown) => {
-    // A proxy's or captive portal's 401 has no error code, and says nothing about the session.
-    if (getErrorCode(error) === 'unauthorized') expireSession(session);
+    if (isSessionError(error)) expireSession(session, error);
     throw error;
   });
   assertCurrentSession(session);

@@ -1,4 +1,3 @@
-import { getErrorCode } from '@/api/errors';
 import { deleteAccount } from '@/api/generated/sdk.gen';
 import type { Session } from '@/api/session';
 import type { TokenStore } from '@/services/tokenStore';
@@ -10,6 +9,8 @@ import {
   assertNoContent,
   expireSession,
   findOwnerSession,
+  isRevocationError,
+  isSessionError,
   requireOwnerSession,
 } from './authorizedRequest';
 import { switchToGuest } from './signOut';
@@ -32,9 +33,9 @@ async function requestDeletion(session: Session): Promise<void> {
   try {
     assertNoContent(await deleteAccount({ auth: session.sessionToken }));
   } catch (error) {
-    if (getErrorCode(error) !== 'unauthorized') throw error;
+    if (!isSessionError(error)) throw error;
     // An earlier request, whose answer was lost, deleted the account and with it the session.
-    if (wasPending) return;
+    if (wasPending && isRevocationError(error)) return;
     updateSyncState({ isDeletionPending: false });
     expireSession(session);
     throw error;

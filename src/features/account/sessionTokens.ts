@@ -2,13 +2,12 @@
 // owner's sync state names it, so one left by a sign-out or a reinstall signs nobody in.
 import { z } from 'zod';
 
-import { getErrorCode } from '@/api/errors';
 import { logOut } from '@/api/generated/sdk.gen';
 import { useSession } from '@/api/session';
 import { createMutex } from '@/core/mutex';
 import type { TokenStore } from '@/services/tokenStore';
 
-import { assertNoContent } from './authorizedRequest';
+import { assertNoContent, isSessionError } from './authorizedRequest';
 
 const storedTokenSchema = z.object({ tokenId: z.string(), sessionToken: z.string() });
 
@@ -51,7 +50,7 @@ async function revokeToken(tokenStore: TokenStore, token: StoredToken): Promise<
   try {
     assertNoContent(await logOut({ auth: token.sessionToken }));
   } catch (error) {
-    if (getErrorCode(error) !== 'unauthorized') throw error;
+    if (!isSessionError(error)) throw error;
   }
   await runExclusively(async () => {
     const tokens = await listStoredTokens(tokenStore);
